@@ -1,0 +1,39 @@
+const { format } = require('node:util');
+
+require('react-native-gesture-handler/jestSetup');
+require('@shopify/flash-list/jestSetup');
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => {
+  const mock = require('@gorhom/bottom-sheet/mock');
+  // The package's mock never reports the end of its closing animation.
+  class ClosableSheet extends mock.default {
+    close() {
+      this.props.onClose();
+    }
+  }
+  return { ...mock, __esModule: true, default: ClosableSheet };
+});
+
+// A test fails if it prints a warning or an error.
+const consoleMessages = [];
+
+beforeEach(() => {
+  for (const method of ['warn', 'error']) {
+    jest
+      .spyOn(console, method)
+      .mockImplementation((...values) =>
+        consoleMessages.push(format(...values)),
+      );
+  }
+});
+
+afterEach(() => {
+  expect(consoleMessages.splice(0)).toEqual([]);
+});
