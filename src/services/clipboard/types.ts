@@ -1,0 +1,4 @@
+export interface Clipboard {
+  /** Rejects if the system did not accept `text`. */
+  setText(text: string): Promise<void>;
+}

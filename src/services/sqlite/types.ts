@@ -1,0 +1,14 @@
+export type SqlValue = string | number | null;
+
+export interface SqlConnection {
+  /** Runs one or more statements that have no parameters. */
+  executeScript(sql: string): Promise<void>;
+  runStatement(sql: string, parameters?: SqlValue[]): Promise<void>;
+  queryRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+  close(): Promise<void>;
+}
+
+export interface Sqlite {
+  /** Opens the notes database, creating an empty file if there is none. */
+  openConnection(): Promise<SqlConnection>;
+}

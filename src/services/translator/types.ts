@@ -1,0 +1,3 @@
+export interface Translator {
+  translate(text: string, source: string, target: string): Promise<string>;
+}
