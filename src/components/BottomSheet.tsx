@@ -1,0 +1,118 @@
+import Sheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook, motion, radius, size, spacing } from '../theme';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+const HANDLE_HEIGHT = 28;
+const ANIMATION_CONFIG = { duration: motion.mediumMs };
+
+interface BottomSheetProps {
+  title: string;
+  onClose: () => void;
+  /** Stays above the scrolling content, for example a search field. */
+  header?: ReactNode;
+  /** Scrolls. Rows have their own padding; other content needs `spacing.lg`. */
+  children: ReactNode;
+  /** Stays below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** A fixed height, for content whose length changes. It shrinks to fit the screen. */
+  height?: number;
+}
+
+/** Mount it only while it is open. */
+export function BottomSheet({
+  title,
+  onClose,
+  header,
+  children,
+  footer,
+  height,
+}: BottomSheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<Sheet>(null);
+  const windowHeight = useWindowDimensions().height;
+  const [availableHeight, setAvailableHeight] = useState(windowHeight);
+
+  return (
+    <Overlay onDismiss={() => sheetRef.current?.close()}>
+      <View
+        style={styles.container}
+        onLayout={event => setAvailableHeight(event.nativeEvent.layout.height)}
+      >
+        <Sheet
+          ref={sheetRef}
+          accessible={false}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          animationConfigs={ANIMATION_CONFIG}
+          backgroundStyle={styles.background}
+          handleStyle={styles.handle}
+          handleIndicatorStyle={styles.handleIndicator}
+          onClose={onClose}
+        >
+          <BottomSheetView>
+            <View
+              role="dialog"
+              accessibilityLabel={title}
+              style={{
+                height,
+                maxHeight: availableHeight - HANDLE_HEIGHT,
+                paddingBottom: insets.bottom + spacing.md,
+              }}
+            >
+              <View style={styles.header}>
+                <Text role="heading" variant="largeTitle">
+                  {title}
+                </Text>
+                {header}
+              </View>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+              {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </View>
+          </BottomSheetView>
+        </Sheet>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyleHook(palette => ({
+  container: {
+    flex: 1,
+    width: '100%',
+    maxWidth: size.maxContentWidth,
+    alignSelf: 'center',
+    marginTop: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radius.largeCard,
+    borderTopRightRadius: radius.largeCard,
+    backgroundColor: palette.surface,
+  },
+  handle: { height: HANDLE_HEIGHT, justifyContent: 'center' },
+  handleIndicator: { width: 32, backgroundColor: palette.outline },
+  header: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  content: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.lg,
+  },
+}));

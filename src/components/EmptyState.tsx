@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { createStyleHook, radius, spacing, type Tone } from '../theme';
+import type { IconSource } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconSource;
+  tone?: Tone;
+  title: string;
+  message: string;
+  isCard?: boolean;
+  /** Buttons. */
+  children?: ReactNode;
+}
+
+/** Fills its parent with an empty, locked or error state, and scrolls if it does not fit. */
+export function EmptyState({
+  icon,
+  tone,
+  title,
+  message,
+  isCard,
+  children,
+}: EmptyStateProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      contentContainerStyle={styles.container}
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+    >
+      <View style={[styles.content, isCard && styles.card]}>
+        <IconTile icon={icon} tone={tone} variant="leaf" />
+        <Text
+          role="heading"
+          variant="largeTitle"
+          align="center"
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <Text color="onSurfaceVariant" align="center">
+          {message}
+        </Text>
+        {children ? <View style={styles.buttons}>{children}</View> : null}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyleHook(palette => ({
+  container: { flexGrow: 1, justifyContent: 'center', padding: spacing.gutter },
+  content: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  card: {
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.xxxl,
+    borderRadius: radius.largeCard,
+    backgroundColor: palette.surface,
+  },
+  title: { marginTop: spacing.lg },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    gap: spacing.md,
+    marginTop: spacing.lg,
+  },
+}));

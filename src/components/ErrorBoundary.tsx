@@ -1,0 +1,52 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Component, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStyleHook } from '../theme';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+/** "Try again" mounts the children again. */
+export class ErrorBoundary extends Component<
+  { children: ReactNode },
+  ErrorBoundaryState
+> {
+  state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  render(): ReactNode {
+    return this.state.hasError ? (
+      <ErrorFallback onRetry={() => this.setState({ hasError: false })} />
+    ) : (
+      this.props.children
+    );
+  }
+}
+
+function ErrorFallback({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.screen}>
+      <EmptyState
+        icon={TriangleAlert}
+        tone="error"
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
+      >
+        <Button label={t('common.tryAgain')} onPress={onRetry} />
+      </EmptyState>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(palette => ({
+  screen: { flex: 1, backgroundColor: palette.background },
+}));

@@ -1,0 +1,96 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import House from 'lucide-react-native/icons/house';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import {
+  BAR_MAX_FONT_SCALE,
+  createStyleHook,
+  radius,
+  size,
+  spacing,
+} from '../theme';
+
+const TABS = [
+  { name: 'Home', icon: House },
+  { name: 'Library', icon: LibraryBig },
+  { name: 'Settings', icon: Settings },
+] as const;
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        {
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      {TABS.map(({ name, icon }) => {
+        const isSelected = state.routes[state.index]?.name === name;
+        const label = t(`common.tabs.${name}`);
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            accessibilityLabel={label}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View
+              collapsable={false}
+              style={[styles.indicator, isSelected && styles.selectedIndicator]}
+            >
+              <Icon
+                source={icon}
+                color={isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant'}
+              />
+            </View>
+            <Text
+              variant={isSelected ? 'labelStrong' : 'label'}
+              color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(palette => ({
+  bar: { flexDirection: 'row', backgroundColor: palette.surface },
+  tab: {
+    flex: 1,
+    height: size.tabBar,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingTop: spacing.md,
+  },
+  indicator: {
+    width: 64,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.tile,
+  },
+  selectedIndicator: { backgroundColor: palette.primaryContainer },
+}));

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { Screen } from '../components/Screen';
+import { ScreenHeader } from '../components/ScreenHeader';
+
+export function HomeScreen(): ReactNode {
+  return (
+    <Screen header={<ScreenHeader title="Home" variant="tab" />}>{null}</Screen>
+  );
+}
