@@ -1,0 +1,22 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const serveStatic = require('serve-static');
+
+// The browser fakes load WebAssembly, workers and language data from these packages.
+const SERVED_PACKAGE_URL =
+  /^\/(@sqlite\.org\/sqlite-wasm|@tesseract\.js-data\/eng|tesseract\.js(-core)?)\//;
+const servePackageFile = serveStatic(
+  path.resolve(__dirname, '../node_modules'),
+);
+
+const config = getDefaultConfig(__dirname);
+
+config.server.enhanceMiddleware =
+  metroMiddleware => (request, response, next) => {
+    const middleware = SERVED_PACKAGE_URL.test(request.url)
+      ? servePackageFile
+      : metroMiddleware;
+    middleware(request, response, next);
+  };
+
+module.exports = config;

@@ -1,0 +1,7 @@
+import type { Speech } from '../src/services/speech/types';
+
+export function createFakeSpeech(): Speech {
+  return {
+    getLanguages: async () => [{ tag: 'en-US', availability: 'installed' }],
+  };
+}
