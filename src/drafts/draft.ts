@@ -11,6 +11,8 @@ export const draftSchema = v.object({
   /** Null until the user edits it; the title then follows the body. */
   title: v.nullable(v.string()),
   body: v.string(),
+  /** The text that a translation replaced, kept for Undo until the body changes again. */
+  replacedBody: v.nullable(v.string()),
   source: v.picklist(NOTE_SOURCES),
   language: v.string(),
   pageCount: v.number(),
@@ -47,34 +49,30 @@ export function createDraftFromCapture({
     noteId: null,
     title: null,
     body: text,
+    replacedBody: null,
     captureIds: [id],
   };
 }
 
-/** The draft takes the note's id, so a note has at most one draft. */
-export function createDraftFromNote(note: Note): Draft {
-  const {
-    id,
-    title,
-    body,
-    source,
-    language,
-    pageCount,
-    durationSec,
-    createdAt,
-  } = note;
+export function createDraftFromNote(draftId: string, note: Note): Draft {
   return {
-    id,
-    noteId: id,
-    title,
-    body,
-    source,
-    language,
-    pageCount,
-    durationSec,
-    createdAt,
+    id: draftId,
+    noteId: note.id,
+    title: note.title,
+    body: note.body,
+    replacedBody: null,
+    source: note.source,
+    language: note.language,
+    pageCount: note.pageCount,
+    durationSec: note.durationSec,
+    createdAt: note.createdAt,
     captureIds: [],
   };
+}
+
+/** A new note takes its draft's id, so saving a draft twice cannot create two notes. */
+export function getNoteId(draft: Draft): string {
+  return draft.noteId ?? draft.id;
 }
 
 export function appendCapture(draft: Draft, capture: Capture): Draft {
@@ -86,6 +84,7 @@ export function appendCapture(draft: Draft, capture: Capture): Draft {
     body: [draft.body.trimEnd(), capture.text]
       .filter(Boolean)
       .join(PARAGRAPH_SEPARATOR),
+    replacedBody: null,
     pageCount: draft.pageCount + capture.pageCount,
     durationSec:
       capture.durationSec === null

@@ -6,6 +6,7 @@ import {
 import {
   appendCapture,
   createDraftFromCapture,
+  getNoteId,
   type Capture,
   type Draft,
 } from './draft';
@@ -31,7 +32,7 @@ export const draftsSlice = createSlice({
   initialState,
   reducers: {
     noteEditStarted(state, { payload: draft }: PayloadAction<Draft>) {
-      state[draft.id] ??= { draft, status: 'unchanged', bodyRevision: 0 };
+      state[draft.id] = { draft, status: 'unchanged', bodyRevision: 0 };
     },
     captureAppended(state, { payload: capture }: PayloadAction<Capture>) {
       const entry = state[capture.draftId];
@@ -50,11 +51,21 @@ export const draftsSlice = createSlice({
       const entry = state[payload.draftId];
       if (entry) {
         Object.assign(entry.draft, payload.changes);
+        if (payload.changes.body !== undefined) {
+          entry.draft.replacedBody = null;
+        }
       }
     },
-    draftBodyReplaced(state, { payload }: DraftAction<{ body: string }>) {
+    draftBodyReplaced(
+      state,
+      { payload }: DraftAction<{ body: string; isUndoable?: boolean }>,
+    ) {
       const entry = state[payload.draftId];
       if (entry) {
+        const { body, replacedBody } = entry.draft;
+        entry.draft.replacedBody = payload.isUndoable
+          ? (replacedBody ?? body)
+          : null;
         entry.draft.body = payload.body;
         entry.bodyRevision += 1;
       }
@@ -76,6 +87,8 @@ export const draftsSlice = createSlice({
   selectors: {
     selectDraftEntry: (state, draftId: string): DraftEntry | undefined =>
       state[draftId],
+    selectNoteDraftEntry: (state, noteId: string): DraftEntry | undefined =>
+      Object.values(state).find(entry => getNoteId(entry.draft) === noteId),
     /** Newest first. */
     selectUnsavedDrafts: createSelector(
       [(state: DraftsState) => state],
@@ -99,4 +112,5 @@ export const {
   draftWriteFinished,
   draftRemoved,
 } = draftsSlice.actions;
-export const { selectDraftEntry, selectUnsavedDrafts } = draftsSlice.selectors;
+export const { selectDraftEntry, selectNoteDraftEntry, selectUnsavedDrafts } =
+  draftsSlice.selectors;
