@@ -38,6 +38,10 @@ export function createFakeFileSystem(
     async writeTextFile(path, text) {
       files.set(path, text);
     },
+    getFileUri: path => `file://${path}`,
+    async copyFile(sourcePath, destinationPath) {
+      files.set(destinationPath, readFile(sourcePath));
+    },
     async moveFile(sourcePath, destinationPath) {
       files.set(destinationPath, readFile(sourcePath));
       files.delete(sourcePath);

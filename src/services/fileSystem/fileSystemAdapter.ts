@@ -1,5 +1,6 @@
 import {
   CachesDirectoryPath,
+  copyFile,
   DocumentDirectoryPath,
   exists,
   mkdir,
@@ -23,6 +24,9 @@ export function createFileSystemAdapter(): FileSystem {
     listDirectory: async path => ((await exists(path)) ? readdir(path) : []),
     getFileSize: async path => (await stat(path)).size,
     writeTextFile: (path, text) => writeFile(path, text, 'utf8'),
+    getFileUri: path =>
+      `file://${path.split('/').map(encodeURIComponent).join('/')}`,
+    copyFile,
     moveFile,
     async removePath(path) {
       if (await exists(path)) {

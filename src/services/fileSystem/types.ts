@@ -11,6 +11,11 @@ export interface FileSystem {
   /** Resolves to the size in bytes. Rejects if `path` does not exist. */
   getFileSize(path: string): Promise<number>;
   writeTextFile(path: string, text: string): Promise<void>;
+  /** Returns the URI by which an image view or the text recognizer loads `path`. */
+  getFileUri(path: string): string;
+  /** On iOS, rejects if `destinationPath` exists. */
+  copyFile(sourcePath: string, destinationPath: string): Promise<void>;
+  /** On iOS, rejects if `destinationPath` exists. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Removes a file or a directory tree. A missing `path` is not an error. */
   removePath(path: string): Promise<void>;
