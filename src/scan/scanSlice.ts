@@ -1,7 +1,166 @@
-import { createSlice } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import type { DraftsState } from '../drafts/draftsSlice';
+import type { RootState } from '../store/types';
+import type { ImageRequest, PageResult, Scan, ScanPage } from './scan';
+
+export interface Extraction {
+  /** Distinguishes this run from a cancelled one whose page is still being recognized. */
+  id: string;
+  /** `incomplete`: a page failed or none had text, and the user decides how to continue. */
+  status: 'running' | 'incomplete';
+}
+
+export interface ScanEntry {
+  scan: Scan;
+  extraction: Extraction | null;
+  hasWriteFailed: boolean;
+}
+
+export interface UnfinishedScan {
+  id: string;
+  draftId: string | null;
+  pageCount: number;
+  createdAt: string;
+}
+
+type ScanState = Record<string, ScanEntry>;
+type ScanAction<Fields = unknown> = PayloadAction<{ scanId: string } & Fields>;
+
+/** The reducer ignores a removed scan, whose asynchronous work can still report. */
+function createEntryReducer<Fields>(
+  updateEntry: (entry: ScanEntry, fields: Fields) => void,
+): (state: ScanState, action: ScanAction<Fields>) => void {
+  return (state, { payload }) => {
+    const entry = state[payload.scanId];
+    if (entry) {
+      updateEntry(entry, payload);
+    }
+  };
+}
+
+const initialState: ScanState = {};
 
 export const scanSlice = createSlice({
   name: 'scan',
-  initialState: {},
-  reducers: {},
+  initialState,
+  reducers: {
+    scanAdded(state, { payload: scan }: PayloadAction<Scan>) {
+      state[scan.id] ??= { scan, extraction: null, hasWriteFailed: false };
+    },
+    scanRemoved(state, { payload }: ScanAction) {
+      delete state[payload.scanId];
+    },
+    scanWriteFinished: createEntryReducer<{ isWritten: boolean }>(
+      (entry, { isWritten }) => {
+        entry.hasWriteFailed = !isWritten;
+      },
+    ),
+    imageRequestChanged: createEntryReducer<{ request: ImageRequest | null }>(
+      ({ scan }, { request }) => {
+        scan.imageRequest = request;
+      },
+    ),
+    pageInserted: createEntryReducer<{ page: ScanPage; index?: number }>(
+      ({ scan }, { page, index = scan.pages.length }) => {
+        scan.pages.splice(index, 0, page);
+      },
+    ),
+    pageMoved: createEntryReducer<{ fromIndex: number; toIndex: number }>(
+      ({ scan }, { fromIndex, toIndex }) => {
+        const movedPages = scan.pages.splice(fromIndex, 1);
+        scan.pages.splice(toIndex, 0, ...movedPages);
+      },
+    ),
+    pageRemoved: createEntryReducer<{ index: number }>(
+      ({ scan }, { index }) => {
+        scan.pages.splice(index, 1);
+      },
+    ),
+    extractionStarted: createEntryReducer<{ id: string; language: string }>(
+      (entry, { id, language }) => {
+        for (const page of entry.scan.pages) {
+          if (page.status === 'failed' || language !== entry.scan.language) {
+            page.status = 'pending';
+          }
+        }
+        entry.scan.language = language;
+        entry.extraction = { id, status: 'running' };
+      },
+    ),
+    pageRecognized: createEntryReducer<{ pageId: string; result: PageResult }>(
+      ({ scan }, { pageId, result }) => {
+        scan.pages = scan.pages.map(page =>
+          page.id === pageId ? { ...page, ...result } : page,
+        );
+        scan.isCounted ||= result.status !== 'failed';
+      },
+    ),
+    extractionSuspended: createEntryReducer(({ extraction }) => {
+      if (extraction) {
+        extraction.status = 'incomplete';
+      }
+    }),
+    extractionCancelled: createEntryReducer(entry => {
+      entry.extraction = null;
+    }),
+    draftAssigned: createEntryReducer<{ draftId: string }>(
+      ({ scan }, { draftId }) => {
+        scan.draftId = draftId;
+      },
+    ),
+  },
+  selectors: {
+    selectScanEntry: (state, scanId: string): ScanEntry | undefined =>
+      state[scanId],
+    selectScan: (state, scanId: string): Scan | undefined =>
+      state[scanId]?.scan,
+    selectScans: createSelector([(state: ScanState) => state], state =>
+      Object.values(state).map(entry => entry.scan),
+    ),
+  },
 });
+
+export const {
+  scanAdded,
+  scanRemoved,
+  scanWriteFinished,
+  imageRequestChanged,
+  pageInserted,
+  pageMoved,
+  pageRemoved,
+  extractionStarted,
+  pageRecognized,
+  extractionSuspended,
+  extractionCancelled,
+  draftAssigned,
+} = scanSlice.actions;
+export const { selectScanEntry, selectScan, selectScans } = scanSlice.selectors;
+
+/** A scan is finished when its draft contains its text. */
+export function isScanFinished(scan: Scan, drafts: DraftsState): boolean {
+  const entry = scan.draftId === null ? undefined : drafts[scan.draftId];
+  return entry?.draft.captureIds.includes(scan.id) ?? false;
+}
+
+/** Newest first. */
+export const selectUnfinishedScans: (state: RootState) => UnfinishedScan[] =
+  createSelector(
+    [selectScans, (state: RootState) => state.drafts],
+    (scans, drafts) =>
+      scans
+        .filter(scan => scan.pages.length > 0 && !isScanFinished(scan, drafts))
+        .map(({ id, draftId, pages, createdAt }) => ({
+          id,
+          draftId,
+          pageCount: pages.length,
+          createdAt,
+        }))
+        .sort(
+          (left, right) =>
+            Date.parse(right.createdAt) - Date.parse(left.createdAt),
+        ),
+  );
