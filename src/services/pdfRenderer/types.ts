@@ -1,6 +1,6 @@
-export type PaperSize = 'a4' | 'letter';
+import type { PaperSize } from './paper';
 
 export interface PdfRenderer {
-  /** Resolves to the path of a temporary PDF file. */
+  /** Resolves to the path of a PDF file in `FileSystem.temporaryDirectory`. */
   renderPdf(html: string, paperSize: PaperSize): Promise<string>;
 }

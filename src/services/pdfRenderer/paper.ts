@@ -1,0 +1,8 @@
+// Lengths are in points (1/72 inch). Android's renderer accepts only integers.
+export const PAPER_DIMENSIONS = {
+  a4: { width: 595, height: 842 },
+  letter: { width: 612, height: 792 },
+};
+export const PAGE_MARGIN = 54;
+
+export type PaperSize = keyof typeof PAPER_DIMENSIONS;
