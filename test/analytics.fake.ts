@@ -4,7 +4,13 @@ export interface FakeAnalytics extends Analytics {
   events: { name: string; props: object }[];
 }
 
+/** Records each event at once, so it has no queue to flush or clear. */
 export function createFakeAnalytics(): FakeAnalytics {
   const events: FakeAnalytics['events'] = [];
-  return { events, track: (name, props) => events.push({ name, props }) };
+  return {
+    events,
+    track: (name, props) => events.push({ name, props }),
+    flushQueue() {},
+    clearQueue() {},
+  };
 }

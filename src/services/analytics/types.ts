@@ -21,4 +21,8 @@ export interface Analytics {
     name: Name,
     props: AnalyticsEvents[Name],
   ): void;
+  /** Sends the queued events now. */
+  flushQueue(): void;
+  /** Discards the queued events. */
+  clearQueue(): void;
 }
