@@ -1,6 +1,12 @@
 import { addListener } from '@reduxjs/toolkit';
 import type { AppThunk, RootState } from '../store/types';
-import { selectIsPro } from './entitlementSlice';
+import {
+  entitlementRefreshRequested,
+  isPastGracePeriod,
+  selectEntitlement,
+  selectIsPro,
+  selectSubscriptionStatus,
+} from './entitlementSlice';
 import {
   paywallClosed,
   paywallRequested,
@@ -28,6 +34,10 @@ export function selectIsActionAllowed(
   state: RootState,
   action: GatedAction,
 ): boolean {
+  // Free use waits too: it would apply the free limits to a renewed plan.
+  if (selectSubscriptionStatus(state) === 'verifying') {
+    return false;
+  }
   return (
     selectIsPro(state) ||
     (action === 'record' && selectRemainingRecordingCount(state) > 0) ||
@@ -41,6 +51,10 @@ export function selectIsActionAllowed(
  */
 export function requestAccess(action: GatedAction): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
+    // The grace period can end while the app stays in the foreground.
+    if (isPastGracePeriod(selectEntitlement(getState()), Date.now())) {
+      dispatch(entitlementRefreshRequested());
+    }
     if (selectIsActionAllowed(getState(), action)) {
       return true;
     }

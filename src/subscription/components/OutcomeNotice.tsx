@@ -1,0 +1,35 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { IconSource } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import type { Tone } from '../../theme';
+import type { BillingOutcome } from '../purchaseThunks';
+
+const APPEARANCES: Record<BillingOutcome, { icon: IconSource; tone: Tone }> = {
+  subscribed: { icon: CircleCheck, tone: 'primary' },
+  pending: { icon: Clock, tone: 'tertiary' },
+  cancelled: { icon: Info, tone: 'neutral' },
+  nothingToRestore: { icon: Info, tone: 'tertiary' },
+  purchaseFailed: { icon: CircleAlert, tone: 'error' },
+  restoreFailed: { icon: CircleAlert, tone: 'error' },
+  unavailable: { icon: CloudOff, tone: 'error' },
+};
+
+export function OutcomeNotice({
+  outcome,
+}: {
+  outcome: BillingOutcome;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      message={t(`subscription.outcomes.${outcome}`)}
+      {...APPEARANCES[outcome]}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable, type TouchableProps } from '../../components/Touchable';
+import { createStyleHook, radius, spacing } from '../../theme';
+import type { Plan } from '../plans';
+
+export const PLAN_OPTION_HEIGHT = 64;
+
+interface PlanOptionProps extends TouchableProps {
+  plan: Plan;
+  isSelected: boolean;
+}
+
+export function PlanOption({
+  plan,
+  isSelected,
+  ...props
+}: PlanOptionProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const name = t(`subscription.periods.${plan.period}.name`);
+  const unit = t(`subscription.periods.${plan.period}.unit`);
+  const label = `${name}, ${plan.localizedPrice} ${unit}`;
+  const bestValueLabel = t('subscription.bestValue');
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      accessibilityLabel={
+        plan.isBestValue ? `${label}, ${bestValueLabel}` : label
+      }
+      style={[styles.option, isSelected && styles.selected]}
+      {...props}
+    >
+      <Icon
+        source={isSelected ? CircleCheck : Circle}
+        color={isSelected ? 'primary' : 'onSurfaceVariant'}
+        size={22}
+      />
+      <View style={styles.name}>
+        <Text variant="title">{name}</Text>
+        {plan.isBestValue && <Badge label={bestValueLabel} tone="tertiary" />}
+      </View>
+      <View style={styles.price}>
+        <Text variant="title" align="right">
+          {plan.localizedPrice}
+        </Text>
+        <Text variant="label" color="onSurfaceVariant" align="right">
+          {unit}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(palette => ({
+  option: {
+    minHeight: PLAN_OPTION_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderWidth: 2,
+    borderColor: palette.surface,
+    borderRadius: radius.card,
+    backgroundColor: palette.surface,
+  },
+  selected: { borderColor: palette.primary },
+  name: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  price: { maxWidth: '45%' },
+}));

@@ -1,0 +1,108 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { spacing } from '../../theme';
+import type { GatedAction } from '../access';
+import { selectBillingOperation } from '../paywallSlice';
+import { useGetPlansQuery } from '../plansApi';
+import {
+  purchaseProduct,
+  restorePurchases,
+  type BillingOutcome,
+  type BillingThunk,
+} from '../purchaseThunks';
+import { BenefitList } from './BenefitList';
+import { OutcomeNotice } from './OutcomeNotice';
+import { PaywallHeading } from './PaywallHeading';
+import { PlanPicker } from './PlanPicker';
+import { RenewalTerms } from './RenewalTerms';
+import { SubscribeButton } from './SubscribeButton';
+
+/** Below this window height the offer scrolls, so the prices precede the benefits. */
+const MIN_FULL_LAYOUT_HEIGHT = 800;
+
+export function SubscriptionOffer({
+  action,
+}: {
+  action: GatedAction;
+}): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { height, fontScale } = useWindowDimensions();
+  const operation = useAppSelector(selectBillingOperation);
+  const { data: plans = [], isFetching, refetch } = useGetPlansQuery();
+  const [selectedProductId, setSelectedProductId] = useState<string>();
+  const [outcome, setOutcome] = useState<BillingOutcome | null>(null);
+  const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
+  const selectedPlan =
+    plans.find(plan => plan.productId === selectedProductId) ?? plans[0];
+
+  function startOperation(thunk: BillingThunk): void {
+    setOutcome(null);
+    void dispatch(thunk).then(setOutcome);
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader variant="close">
+          <Button
+            label={t('subscription.restore')}
+            tone="text"
+            isCompact
+            isBusy={operation === 'restore'}
+            disabled={operation !== null}
+            onPress={() => startOperation(restorePurchases())}
+          />
+        </ScreenHeader>
+      }
+      footer={
+        <>
+          {outcome && <OutcomeNotice outcome={outcome} />}
+          <SubscribeButton
+            plan={selectedPlan}
+            isLoading={isFetching}
+            onSubscribe={plan => startOperation(purchaseProduct(plan))}
+            onRetry={() => void refetch()}
+          />
+          {!isCompact && <RenewalTerms />}
+        </>
+      }
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <PaywallHeading action={action} hasLogo={!isCompact && !outcome} />
+        {!isCompact && <BenefitList />}
+        <PlanPicker
+          plans={plans}
+          selectedPlan={selectedPlan}
+          isLoading={isFetching}
+          isDisabled={operation !== null}
+          onSelect={setSelectedProductId}
+        />
+        {isCompact && (
+          <>
+            <RenewalTerms />
+            <BenefitList />
+          </>
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.sm,
+  },
+});
