@@ -9,6 +9,8 @@ export const MAX_TITLE_LENGTH = 120;
 export const MAX_BODY_LENGTH = 200_000;
 export const MAX_FOLDER_NAME_LENGTH = 40;
 
+export const DELETED_NOTE_RETENTION_DAYS = 30;
+
 export interface Note {
   id: string;
   title: string;

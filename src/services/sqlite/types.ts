@@ -1,5 +1,11 @@
 export type SqlValue = string | number | null;
 
+/** Part of a statement, with the values of its `?` placeholders. */
+export interface SqlFragment {
+  sql: string;
+  parameters: SqlValue[];
+}
+
 export interface SqlConnection {
   /** Runs one or more statements that have no parameters. */
   executeScript(sql: string): Promise<void>;
