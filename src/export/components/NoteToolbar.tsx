@@ -1,5 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import FileDown from 'lucide-react-native/icons/file-down';
+import Languages from 'lucide-react-native/icons/languages';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import type { AppliedTranslation } from '../../drafts/applyTranslation';
 import type { NoteContent } from '../../library/types';
 import { useAppDispatch } from '../../store/hooks';
 import { snackbarShown } from '../../store/snackbarSlice';
+import { TranslateSheet } from '../../translation/components/TranslateSheet';
 import { copyNote } from '../copyNote';
 import { shareNote } from '../shareNote';
 import { ExportSheet } from './ExportSheet';
@@ -32,6 +34,7 @@ interface OpenSheet {
 export function NoteToolbar({
   leadingAction,
   getContent,
+  onApplyTranslation,
 }: NoteToolbarProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -57,6 +60,12 @@ export function NoteToolbar({
         runWithContent(content => void dispatch(copyNote(content))),
     },
     {
+      icon: Languages,
+      label: t('translation.translate'),
+      onPress: () =>
+        runWithContent(content => setSheet({ name: 'translate', content })),
+    },
+    {
       icon: FileDown,
       label: t('sharing.export'),
       onPress: () =>
@@ -75,6 +84,13 @@ export function NoteToolbar({
   return (
     <>
       <Toolbar actions={actions} />
+      {sheet?.name === 'translate' && (
+        <TranslateSheet
+          content={sheet.content}
+          onApply={onApplyTranslation}
+          onClose={closeSheet}
+        />
+      )}
       {sheet?.name === 'export' && (
         <ExportSheet content={sheet.content} onClose={closeSheet} />
       )}

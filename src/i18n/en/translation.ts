@@ -1,1 +1,24 @@
-export const translation = {} as const;
+export const translation = {
+  translate: 'Translate',
+  source: { title: 'Translate from', button: 'Translate from: {{name}}' },
+  target: { title: 'Translate to', button: 'Translate to: {{name}}' },
+  detectLanguage: 'Detect language',
+  availableLanguages: 'Available languages',
+  idleTitle: 'Ready to translate',
+  idleDescription: 'You will see a preview before your note changes.',
+  privacy: 'Only this note’s text is sent for translation.',
+  translating: 'Translating…',
+  shortWait: 'This takes a few seconds.',
+  progress: 'Part {{partNumber}} of {{partCount}}',
+  ready: 'The translation is ready.',
+  previewTruncated:
+    'This preview shows the beginning. Replace and Add below use the whole translation.',
+  addBelow: 'Add below',
+  replace: 'Replace',
+  failures: {
+    offline: 'Translation unavailable offline',
+    notConfigured: 'Translation is not available in this version',
+    requestFailed: 'Translation failed, try again',
+  },
+  textUnchanged: 'Your text has not changed.',
+} as const;
