@@ -23,6 +23,7 @@ const ACCENTED_LATIN_OR_GREEK =
   /^([a-z\u00df-\u024f\u0370-\u03ff])[\u0300-\u036f]+/;
 const FULL_WIDTH_ALPHANUMERIC = /[０-９Ａ-Ｚａ-ｚ]/;
 const EMOJI_VARIATION_SELECTOR = /\ufe0e|\ufe0f/g;
+const REGEXP_SYNTAX_CHARACTER = /[\\^$.*+?()[\]{}|]/g;
 // The FTS5 tokenizer splits at ASCII control characters as well as whitespace.
 // eslint-disable-next-line no-control-regex
 const WORD = /[^\s\x00-\x1f\x7f]+/g;
@@ -82,17 +83,6 @@ export function parseSearchTerms(searchText: string): string[] {
   return listDistinctWords(normalizeSearchText(searchText));
 }
 
-function findOccurrences(text: string, term: string): TextRange[] {
-  const ranges: TextRange[] = [];
-  let start = text.indexOf(term);
-  while (start !== -1) {
-    const end = start + term.length;
-    ranges.push({ start, end });
-    start = text.indexOf(term, end);
-  }
-  return ranges;
-}
-
 /** An `offset` inside a resized character maps to that character's `edge`. */
 function getOriginalOffset(
   resizedCharacters: ResizedCharacter[],
@@ -132,19 +122,44 @@ function mergeOverlappingRanges(ranges: TextRange[]): TextRange[] {
   return mergedRanges;
 }
 
-/** Returns the sorted, disjoint ranges of `text` that match any term of `searchText`. */
-export function findMatchRanges(text: string, searchText: string): TextRange[] {
-  const terms = parseSearchTerms(searchText);
-  if (terms.length === 0) {
+/** Each phrase is a list of normalized words, which any whitespace may separate. */
+function findRanges(text: string, phrases: string[][]): TextRange[] {
+  if (phrases.length === 0) {
     return [];
   }
-  const normalized = normalizeWithOffsets(text);
+  const { text: normalizedText, resizedCharacters } =
+    normalizeWithOffsets(text);
+  const matches = phrases.flatMap(words => {
+    const pattern = words
+      .map(word => word.replace(REGEXP_SYNTAX_CHARACTER, '\\$&'))
+      .join('\\s+');
+    return [...normalizedText.matchAll(new RegExp(pattern, 'g'))];
+  });
   return mergeOverlappingRanges(
-    terms
-      .flatMap(term => findOccurrences(normalized.text, term))
-      .map(({ start, end }) => ({
-        start: getOriginalOffset(normalized.resizedCharacters, start, 'start'),
-        end: getOriginalOffset(normalized.resizedCharacters, end, 'end'),
-      })),
+    matches.map(match => ({
+      start: getOriginalOffset(resizedCharacters, match.index, 'start'),
+      end: getOriginalOffset(
+        resizedCharacters,
+        match.index + match[0].length,
+        'end',
+      ),
+    })),
   );
+}
+
+/** Returns the sorted, disjoint ranges of `text` that match any term of `searchText`. */
+export function findMatchRanges(text: string, searchText: string): TextRange[] {
+  return findRanges(
+    text,
+    parseSearchTerms(searchText).map(term => [term]),
+  );
+}
+
+/** Returns the sorted, disjoint ranges of `text` that match all words of `searchText` in order. */
+export function findPhraseRanges(
+  text: string,
+  searchText: string,
+): TextRange[] {
+  const words = normalizeSearchText(searchText).match(WORD);
+  return findRanges(text, words ? [words] : []);
 }
