@@ -1,10 +1,60 @@
-import type { Billing } from '../../src/services/billing/types';
+import type {
+  Billing,
+  BillingErrorCode,
+  StoreEntitlement,
+} from '../../src/services/billing/types';
 import { createFakeBilling } from '../billing.fake';
 import { getPreviewOption } from './previewOptions';
 
+const PURCHASE_ERROR_CODES = new Map<string | null, BillingErrorCode>([
+  ['cancelled', 'Cancelled'],
+  ['failed', 'Failed'],
+  ['pending', 'Pending'],
+]);
+
+function waitForever(): Promise<never> {
+  return new Promise(() => {});
+}
+
+/** Preview options: `entitlement`, `store` and `purchase`. */
 export function createBrowserBilling(): Billing {
   const status = getPreviewOption('entitlement');
-  return createFakeBilling(
+  const storeOption = getPreviewOption('store');
+  const purchaseOption = getPreviewOption('purchase');
+  const billing = createFakeBilling(
     status === 'active' || status === 'expired' ? status : 'none',
   );
+  billing.isSlow = storeOption === 'slow';
+  billing.isUnavailable =
+    storeOption === 'unavailable' || getPreviewOption('network') === 'offline';
+  billing.purchaseErrorCode = PURCHASE_ERROR_CODES.get(purchaseOption) ?? null;
+
+  // A purchase lasts as long as the tab keeps the same `entitlement` option.
+  const storageKey = `previewPurchase/${status}`;
+  const storedPurchase = sessionStorage.getItem(storageKey);
+  if (storedPurchase !== null) {
+    billing.entitlement = JSON.parse(storedPurchase) as StoreEntitlement;
+  }
+
+  async function purchaseAndStore(
+    productId: string,
+  ): Promise<StoreEntitlement> {
+    const entitlement = await billing.purchase(productId);
+    sessionStorage.setItem(storageKey, JSON.stringify(entitlement));
+    return entitlement;
+  }
+
+  if (storeOption === 'unresponsive') {
+    return {
+      ...billing,
+      getEntitlement: waitForever,
+      getProducts: waitForever,
+      restore: waitForever,
+    };
+  }
+  return {
+    ...billing,
+    purchase:
+      purchaseOption === 'unresponsive' ? waitForever : purchaseAndStore,
+  };
 }
