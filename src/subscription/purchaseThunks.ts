@@ -8,7 +8,7 @@ import {
 import { trackEvent } from '../settings/trackEvent';
 import { snackbarShown } from '../store/snackbarSlice';
 import type { AppThunk } from '../store/types';
-import { entitlementReceived } from './entitlementSlice';
+import { entitlementReceived, selectEntitlement } from './entitlementSlice';
 import {
   operationEnded,
   operationStarted,
@@ -92,8 +92,12 @@ export function restorePurchases(): BillingThunk {
     dispatch(runOperation('restore', () => billing.restore()));
 }
 
-export function manageSubscription(productId: string): AppThunk {
-  return (dispatch, _getState, { billing }) => {
+export function manageSubscription(): AppThunk {
+  return (dispatch, getState, { billing }) => {
+    const { productId } = selectEntitlement(getState());
+    if (productId === null) {
+      return;
+    }
     billing.manageSubscription(productId).catch(() => {
       dispatch(
         snackbarShown({ message: i18n.t('subscription.outcomes.unavailable') }),

@@ -11,6 +11,7 @@ import {
   gracePeriodEnded,
   isPastGracePeriod,
   selectEntitlement,
+  selectSubscriptionStatus,
 } from './entitlementSlice';
 import { paywallRequested, selectPendingAction } from './paywallSlice';
 
@@ -64,11 +65,15 @@ export function addSubscriptionListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: paywallRequested,
-    effect({ payload }, { dispatch, getOriginalState }) {
+    effect({ payload }, { dispatch, getState, getOriginalState }) {
       const wasOpen = selectPendingAction(getOriginalState()) !== null;
       if (!wasOpen) {
         dispatch(navigationRequested(StackActions.push('Paywall')));
         dispatch(trackEvent('paywall_opened', { action: payload }));
+      }
+      // A subscriber who is back online must not be asked to pay again.
+      if (selectSubscriptionStatus(getState()) === 'unverified') {
+        dispatch(entitlementRefreshRequested());
       }
     },
   });
