@@ -8,8 +8,8 @@ export const translation = {
   idleDescription: 'You will see a preview before your note changes.',
   privacy: 'Only this note’s text is sent for translation.',
   translating: 'Translating…',
-  shortWait: 'This takes a few seconds.',
-  progress: 'Part {{partNumber}} of {{partCount}}',
+  singlePartProgress: 'Translating your note',
+  progress: 'Translating part {{partNumber}} of {{partCount}}',
   ready: 'The translation is ready.',
   previewTruncated:
     'This preview shows the beginning. Replace and Add below use the whole translation.',

@@ -1,6 +1,7 @@
 import axios, { type AxiosRequestConfig } from 'axios';
 import { fetch } from 'expo/fetch';
 import * as v from 'valibot';
+import { rejectAfterTimeout } from '../../utils/rejectAfterTimeout';
 import type { AppConfig } from '../config/types';
 import { getLanguageCode } from './languageCodes';
 import {
@@ -38,7 +39,7 @@ export function createTranslatorAdapter({
     if (translationUrl === null) {
       throw new Error('translationUrl is not configured.');
     }
-    const { data } = await axios.request<unknown>({
+    const response = axios.request<unknown>({
       ...request,
       baseURL: translationUrl,
       timeout: TRANSLATION_TIMEOUT_MS,
@@ -50,6 +51,9 @@ export function createTranslatorAdapter({
       // Keeps the note out of the system's HTTP cache.
       headers: { 'Cache-Control': 'no-store' },
     });
+    // `timeout` aborts the request, but on Android, Expo's fetch never settles
+    // the read of an interrupted response body.
+    const { data } = await rejectAfterTimeout(response, TRANSLATION_TIMEOUT_MS);
     // The message of a validation error would quote the response.
     const result = v.safeParse(responseSchema, data);
     if (!result.success) {

@@ -76,7 +76,6 @@ export function TranslateSheet({
         <TranslationButtons
           state={state}
           onStart={() => void startTranslation(pair)}
-          onCancel={resetTranslation}
           onApply={handleApply}
           onClose={onClose}
         />
@@ -89,7 +88,7 @@ export function TranslateSheet({
           onPress={setPickerField}
         />
         <View style={styles.panel}>
-          <TranslationStatus state={state} />
+          <TranslationStatus state={state} onCancel={resetTranslation} />
         </View>
         {state.status !== 'error' && (
           <Caption

@@ -9,7 +9,6 @@ import type { TranslationState } from '../useTranslationRequest';
 interface TranslationButtonsProps {
   state: TranslationState;
   onStart: () => void;
-  onCancel: () => void;
   onApply: (translation: AppliedTranslation) => void;
   onClose: () => void;
 }
@@ -17,7 +16,6 @@ interface TranslationButtonsProps {
 export function TranslationButtons({
   state,
   onStart,
-  onCancel,
   onApply,
   onClose,
 }: TranslationButtonsProps): ReactNode {
@@ -33,9 +31,8 @@ export function TranslationButtons({
         />
       );
     case 'translating':
-      return (
-        <Button label={t('common.cancel')} tone="neutral" onPress={onCancel} />
-      );
+      // Cancel is elsewhere, so that a double tap on Translate does not cancel.
+      return <Button label={t('translation.translating')} isBusy />;
     case 'done':
       return (
         <View style={styles.row}>

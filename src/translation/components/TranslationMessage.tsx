@@ -1,33 +1,34 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { IconSource } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { spacing } from '../../theme';
+import { spacing, type Tone } from '../../theme';
 
 interface TranslationMessageProps {
-  graphic: ReactNode;
+  icon: IconSource;
+  tone: Tone;
   title: string;
   description: string;
-  children?: ReactNode;
 }
 
 export function TranslationMessage({
-  graphic,
+  icon,
+  tone,
   title,
   description,
-  children,
 }: TranslationMessageProps): ReactNode {
   useAnnouncement(title);
   return (
     <View style={styles.message}>
-      {graphic}
+      <IconTile icon={icon} tone={tone} variant="large" />
       <Text variant="title" align="center" style={styles.title}>
         {title}
       </Text>
       <Text variant="secondary" color="onSurfaceVariant" align="center">
         {description}
       </Text>
-      {children}
     </View>
   );
 }

@@ -1,70 +1,70 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import {
-  createStyleHook,
-  motion,
-  radius,
-  spacing,
-  usePalette,
-} from '../../theme';
-import { TranslationMessage } from './TranslationMessage';
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { createStyleHook, motion, radius, spacing } from '../../theme';
 
 interface TranslationProgressProps {
   completedCount: number;
   chunkCount: number;
+  onCancel: () => void;
 }
 
 export function TranslationProgress({
   completedCount,
   chunkCount,
+  onCancel,
 }: TranslationProgressProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const palette = usePalette();
+  const partNumber = Math.min(completedCount + 1, chunkCount);
+  const label =
+    chunkCount === 1
+      ? t('translation.singlePartProgress')
+      : t('translation.progress', { partNumber, partCount: chunkCount });
+  // The part in progress counts as half done.
+  const percentage = (100 * (partNumber - 0.5)) / chunkCount;
   const fillStyle = useAnimatedStyle(() => ({
-    width: withTiming(`${(100 * completedCount) / chunkCount}%` as const, {
-      duration: motion.mediumMs,
-    }),
+    width: withTiming(`${percentage}%` as const, { duration: motion.mediumMs }),
   }));
-  const hasSeveralChunks = chunkCount > 1;
-  const progressText = t('translation.progress', {
-    partNumber: Math.min(completedCount + 1, chunkCount),
-    partCount: chunkCount,
-  });
 
+  useAnnouncement(label);
   return (
-    <TranslationMessage
-      graphic={
-        <ActivityIndicator aria-hidden size="large" color={palette.primary} />
-      }
-      title={t('translation.translating')}
-      description={hasSeveralChunks ? progressText : t('translation.shortWait')}
-    >
-      {hasSeveralChunks && (
-        <View
-          accessible
-          role="progressbar"
-          accessibilityLabel={t('translation.translating')}
-          aria-valuetext={progressText}
-          style={styles.track}
-        >
-          <Animated.View style={[styles.fill, fillStyle]} />
-        </View>
-      )}
-    </TranslationMessage>
+    <View style={styles.content}>
+      <Text variant="title" align="center">
+        {label}
+      </Text>
+      <View aria-hidden style={styles.track}>
+        <Animated.View style={[styles.fill, fillStyle]} />
+      </View>
+      <Button
+        label={t('common.cancel')}
+        tone="neutral"
+        isCompact
+        onPress={onCancel}
+        style={styles.button}
+      />
+    </View>
   );
 }
 
 const useStyles = createStyleHook(palette => ({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.lg,
+  },
   track: {
-    width: '70%',
-    height: 6,
-    marginTop: spacing.md,
+    width: '80%',
+    height: spacing.sm,
     overflow: 'hidden',
     borderRadius: radius.full,
     backgroundColor: palette.primaryContainer,
@@ -74,4 +74,5 @@ const useStyles = createStyleHook(palette => ({
     borderRadius: radius.full,
     backgroundColor: palette.primary,
   },
+  button: { marginTop: spacing.sm, paddingHorizontal: spacing.xxl },
 }));

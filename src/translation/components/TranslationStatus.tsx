@@ -4,7 +4,6 @@ import Languages from 'lucide-react-native/icons/languages';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconTile } from '../../components/IconTile';
 import { LoadingState } from '../../components/LoadingState';
 import type { TranslationState } from '../useTranslationRequest';
 import { TranslationMessage } from './TranslationMessage';
@@ -17,11 +16,15 @@ const FAILURE_TILES = {
   requestFailed: { icon: CircleAlert, tone: 'error' },
 } as const;
 
+interface TranslationStatusProps {
+  state: TranslationState;
+  onCancel: () => void;
+}
+
 export function TranslationStatus({
   state,
-}: {
-  state: TranslationState;
-}): ReactNode {
+  onCancel,
+}: TranslationStatusProps): ReactNode {
   const { t } = useTranslation();
   switch (state.status) {
     case 'connecting':
@@ -29,7 +32,8 @@ export function TranslationStatus({
     case 'idle':
       return (
         <TranslationMessage
-          graphic={<IconTile icon={Languages} variant="large" />}
+          icon={Languages}
+          tone="primary"
           title={t('translation.idleTitle')}
           description={t('translation.idleDescription')}
         />
@@ -39,6 +43,7 @@ export function TranslationStatus({
         <TranslationProgress
           completedCount={state.completedCount}
           chunkCount={state.chunkCount}
+          onCancel={onCancel}
         />
       );
     case 'done':
@@ -46,9 +51,7 @@ export function TranslationStatus({
     case 'error':
       return (
         <TranslationMessage
-          graphic={
-            <IconTile {...FAILURE_TILES[state.failure]} variant="large" />
-          }
+          {...FAILURE_TILES[state.failure]}
           title={t(`translation.failures.${state.failure}`)}
           description={t('translation.textUnchanged')}
         />
