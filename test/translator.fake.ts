@@ -10,14 +10,18 @@ const LANGUAGE_TAGS =
 
 export interface FakeTranslator extends Translator {
   capabilities: TranslatorCapabilities;
+  capabilitiesDelayMs: number;
   /** How the next calls of `translate` end. */
   outcome: 'success' | 'timeout' | 'error';
   delayMs: number;
   requests: { text: string; source: string; target: string }[];
 }
 
-function waitForDelay(delayMs: number, signal?: AbortSignal) {
-  return new Promise((resolve, reject) => {
+async function waitForDelay(delayMs: number, signal?: AbortSignal) {
+  if (delayMs === 0) {
+    return;
+  }
+  await new Promise((resolve, reject) => {
     const timer = setTimeout(resolve, delayMs);
     signal?.addEventListener('abort', () => {
       clearTimeout(timer);
@@ -27,7 +31,9 @@ function waitForDelay(delayMs: number, signal?: AbortSignal) {
 }
 
 /** Returns the text prefixed with the target code, for example "[es] Hello". */
-export function createFakeTranslator(): FakeTranslator {
+export function createFakeTranslator(
+  overrides: Partial<FakeTranslator> = {},
+): FakeTranslator {
   const translator: FakeTranslator = {
     isConfigured: true,
     capabilities: {
@@ -37,23 +43,26 @@ export function createFakeTranslator(): FakeTranslator {
       })),
       maxRequestLength: MAX_REQUEST_LENGTH,
     },
+    capabilitiesDelayMs: 0,
     outcome: 'success',
     delayMs: 0,
     requests: [],
-    getCapabilities: async () => translator.capabilities,
+    async getCapabilities() {
+      await waitForDelay(translator.capabilitiesDelayMs);
+      return translator.capabilities;
+    },
     async translate(text, source, target, signal) {
       translator.requests.push({ text, source, target });
       const { outcome } = translator;
       const delayMs =
         outcome === 'timeout' ? TRANSLATION_TIMEOUT_MS : translator.delayMs;
-      if (delayMs > 0) {
-        await waitForDelay(delayMs, signal);
-      }
+      await waitForDelay(delayMs, signal);
       if (outcome !== 'success') {
         throw new Error(`The request ended with outcome "${outcome}".`);
       }
       return `[${target}] ${text}`;
     },
+    ...overrides,
   };
   return translator;
 }
