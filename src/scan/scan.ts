@@ -20,11 +20,6 @@ const pageSchema = v.object({
   text: v.string(),
 });
 
-const imageRequestSchema = v.object({
-  id: v.string(),
-  method: v.picklist(CAPTURE_METHODS),
-});
-
 export const scanSchema = v.object({
   id: v.string(),
   /** The draft that receives the text, if that draft still exists by then. */
@@ -35,13 +30,12 @@ export const scanSchema = v.object({
   /** True once a page was recognized. The quota no longer applies to this scan. */
   isCounted: v.boolean(),
   /** Set while the camera or the picker is open. */
-  imageRequest: v.nullable(imageRequestSchema),
+  pendingCapture: v.nullable(v.picklist(CAPTURE_METHODS)),
   pages: v.array(pageSchema),
 });
 
 export type ScanPage = v.InferOutput<typeof pageSchema>;
 export type PageResult = Pick<ScanPage, 'status' | 'text'>;
-export type ImageRequest = v.InferOutput<typeof imageRequestSchema>;
 export type Scan = v.InferOutput<typeof scanSchema>;
 
 export function createScan(id: string, draftId: string | null): Scan {
@@ -51,7 +45,7 @@ export function createScan(id: string, draftId: string | null): Scan {
     createdAt: new Date().toISOString(),
     language: DEFAULT_SCAN_LANGUAGE,
     isCounted: false,
-    imageRequest: null,
+    pendingCapture: null,
     pages: [],
   };
 }

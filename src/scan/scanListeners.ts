@@ -1,5 +1,103 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { draftRemoved } from '../drafts/draftsSlice';
+import { appLaunched } from '../store/lifecycleSlice';
 import type { StartListening } from '../store/types';
+import { recoverCapture } from './capturePages';
+import { discardScanIfEmpty } from './editScan';
+import {
+  removeTemporaryImages,
+  removeUnreferencedImages,
+} from './imageCleanup';
+import { getImageDirectory } from './pageImages';
+import { getScanKey, loadScans } from './scanRecords';
+import {
+  captureEnded,
+  captureStarted,
+  draftAssigned,
+  extractionStarted,
+  isScanFinished,
+  pageInserted,
+  pageMoved,
+  pageRecognized,
+  pageRemoved,
+  scanAdded,
+  scanRemoved,
+  scanWriteFinished,
+  selectScan,
+  selectScans,
+} from './scanSlice';
+
+const isScanChange = isAnyOf(
+  captureStarted,
+  captureEnded,
+  pageInserted,
+  pageMoved,
+  pageRemoved,
+  extractionStarted,
+  pageRecognized,
+  draftAssigned,
+);
+
+/** The next launch repeats a cleanup that failed. */
+function ignoreCleanupError(): void {}
 
 export function addScanListeners(startListening: StartListening): void {
-  void startListening;
+  startListening({
+    actionCreator: appLaunched,
+    async effect(_action, { dispatch, extra }) {
+      const scans = loadScans(extra.draftRecords);
+      scans.forEach(scan => dispatch(scanAdded(scan)));
+      await Promise.allSettled(
+        scans
+          .filter(scan => scan.pendingCapture)
+          .map(scan => dispatch(recoverCapture(scan))),
+      );
+      scans.forEach(scan => dispatch(discardScanIfEmpty(scan.id)));
+      await dispatch(removeUnreferencedImages()).catch(ignoreCleanupError);
+      await dispatch(removeTemporaryImages()).catch(ignoreCleanupError);
+    },
+  });
+  startListening({
+    matcher: isScanChange,
+    effect({ payload: { scanId } }, { dispatch, getState, extra }) {
+      const scan = selectScan(getState(), scanId);
+      if (scan) {
+        const isWritten = extra.draftRecords.writeRecord(
+          getScanKey(scanId),
+          scan,
+        );
+        dispatch(scanWriteFinished({ scanId, isWritten }));
+      }
+    },
+  });
+  startListening({
+    actionCreator: captureEnded,
+    effect: (_action, { dispatch }) =>
+      dispatch(removeTemporaryImages()).catch(ignoreCleanupError),
+  });
+  startListening({
+    actionCreator: scanRemoved,
+    async effect(
+      { payload: { scanId } },
+      { extra: { draftRecords, fileSystem } },
+    ) {
+      if (draftRecords.removeRecords([getScanKey(scanId)])) {
+        await fileSystem
+          .removePath(getImageDirectory(fileSystem, scanId))
+          .catch(ignoreCleanupError);
+      }
+    },
+  });
+  // An unfinished scan outlives its draft and later creates a new one.
+  startListening({
+    actionCreator: draftRemoved,
+    effect({ payload: { draftId } }, { dispatch, getOriginalState }) {
+      const state = getOriginalState();
+      for (const scan of selectScans(state)) {
+        if (scan.draftId === draftId && isScanFinished(scan, state.drafts)) {
+          dispatch(scanRemoved({ scanId: scan.id }));
+        }
+      }
+    },
+  });
 }

@@ -5,7 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import type { DraftsState } from '../drafts/draftsSlice';
 import type { RootState } from '../store/types';
-import type { ImageRequest, PageResult, Scan, ScanPage } from './scan';
+import type { CaptureMethod, PageResult, Scan, ScanPage } from './scan';
 
 export interface Extraction {
   /** Distinguishes this run from a cancelled one whose page is still being recognized. */
@@ -59,11 +59,14 @@ export const scanSlice = createSlice({
         entry.hasWriteFailed = !isWritten;
       },
     ),
-    imageRequestChanged: createEntryReducer<{ request: ImageRequest | null }>(
-      ({ scan }, { request }) => {
-        scan.imageRequest = request;
+    captureStarted: createEntryReducer<{ method: CaptureMethod }>(
+      ({ scan }, { method }) => {
+        scan.pendingCapture = method;
       },
     ),
+    captureEnded: createEntryReducer(({ scan }) => {
+      scan.pendingCapture = null;
+    }),
     pageInserted: createEntryReducer<{ page: ScanPage; index?: number }>(
       ({ scan }, { page, index = scan.pages.length }) => {
         scan.pages.splice(index, 0, page);
@@ -75,9 +78,9 @@ export const scanSlice = createSlice({
         scan.pages.splice(toIndex, 0, ...movedPages);
       },
     ),
-    pageRemoved: createEntryReducer<{ index: number }>(
-      ({ scan }, { index }) => {
-        scan.pages.splice(index, 1);
+    pageRemoved: createEntryReducer<{ pageId: string }>(
+      ({ scan }, { pageId }) => {
+        scan.pages = scan.pages.filter(page => page.id !== pageId);
       },
     ),
     extractionStarted: createEntryReducer<{ id: string; language: string }>(
@@ -128,7 +131,8 @@ export const {
   scanAdded,
   scanRemoved,
   scanWriteFinished,
-  imageRequestChanged,
+  captureStarted,
+  captureEnded,
   pageInserted,
   pageMoved,
   pageRemoved,

@@ -1,0 +1,73 @@
+import type { FileSystem } from '../services/fileSystem/types';
+import type { AppThunk } from '../store/types';
+import type { CaptureMethod, ScanPage } from './scan';
+import { pageInserted, selectScan } from './scanSlice';
+
+const SCANS_DIRECTORY_NAME = 'scans';
+// On iOS, React Native decodes a local .jpg or .png at full size and any other
+// file at the size of its view. Decoders detect the format from the content.
+const IMAGE_EXTENSION = 'jpeg';
+
+/** Contains one directory per scan, named after the scan's id. */
+export function getScansDirectory(fileSystem: FileSystem): string {
+  return `${fileSystem.documentDirectory}/${SCANS_DIRECTORY_NAME}`;
+}
+
+export function getImageDirectory(
+  fileSystem: FileSystem,
+  scanId: string,
+): string {
+  return `${getScansDirectory(fileSystem)}/${scanId}`;
+}
+
+export function getImageUri(fileSystem: FileSystem, page: ScanPage): string {
+  return fileSystem.getFileUri(
+    `${fileSystem.documentDirectory}/${page.imagePath}`,
+  );
+}
+
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+/** Stores each image and appends its page. An image that cannot be stored gives a `failed` page. */
+export function appendPages(
+  scanId: string,
+  method: CaptureMethod,
+  sourcePaths: string[],
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { device, fileSystem, scanner }) => {
+    // Compares names because iOS reports one file under both /var and /private/var.
+    const temporaryNames = (await scanner.listTemporaryImages()).map(
+      getFileName,
+    );
+
+    for (const sourcePath of sourcePaths) {
+      if (!selectScan(getState(), scanId)) {
+        return;
+      }
+      const id = device.createUuid();
+      const imagePath = `${SCANS_DIRECTORY_NAME}/${scanId}/${id}.${IMAGE_EXTENSION}`;
+      const page: ScanPage = {
+        id,
+        imagePath,
+        method,
+        status: 'pending',
+        text: '',
+      };
+      // Any other file may be the user's original.
+      const storeImage = temporaryNames.includes(getFileName(sourcePath))
+        ? fileSystem.moveFile
+        : fileSystem.copyFile;
+      try {
+        await storeImage(
+          sourcePath,
+          `${fileSystem.documentDirectory}/${imagePath}`,
+        );
+      } catch {
+        page.status = 'failed';
+      }
+      dispatch(pageInserted({ scanId, page }));
+    }
+  };
+}
