@@ -1,11 +1,96 @@
-import type { ReactNode } from 'react';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { LanguageButton } from '../components/LanguageButton';
+import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
+import type { StackScreenProps } from '../navigation/types';
+import { LeaveScanDialog } from '../scan/components/LeaveScanDialog';
+import { ScanContent } from '../scan/components/ScanContent';
+import { ScanFooter } from '../scan/components/ScanFooter';
+import { ScanLanguageSheet } from '../scan/components/ScanLanguageSheet';
+import { extractText } from '../scan/extractText';
+import { usePageCapture } from '../scan/usePageCapture';
+import { useRouteScan } from '../scan/useRouteScan';
+import { useScanLanguage } from '../scan/useScanLanguage';
+import { settingsChanged } from '../settings/settingsSlice';
+import { useAppDispatch } from '../store/hooks';
+import { spacing } from '../theme';
 
-export function ScanScreen(): ReactNode {
+export function ScanScreen(props: StackScreenProps<'Scan'>): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { scan, extraction, hasWriteFailed, leaveRequest } =
+    useRouteScan(props);
+  const capture = usePageCapture(scan);
+  const { language, isLoading: isLanguageLoading } = useScanLanguage();
+  const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
+  const pageCount = scan.pages.length;
+  const showsPages = pageCount > 0 && !scan.pendingCapture && !capture.failure;
+  const canChangeLanguage =
+    !isLanguageLoading && extraction?.status !== 'running';
+
+  function changeLanguage(tag: string): void {
+    setIsLanguageSheetOpen(false);
+    dispatch(settingsChanged({ scanLanguage: tag }));
+    if (extraction?.status === 'incomplete') {
+      void dispatch(extractText(scan, tag));
+    }
+  }
+
   return (
-    <Screen header={<ScreenHeader title="Scan" variant="back" />}>
-      {null}
+    <Screen
+      header={
+        <ScreenHeader
+          title={
+            pageCount > 0
+              ? t('common.pageCount', { count: pageCount })
+              : t('scan.title')
+          }
+          button={
+            canChangeLanguage && (
+              <LanguageButton
+                languageTag={language}
+                onPress={() => setIsLanguageSheetOpen(true)}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        showsPages && (
+          <ScanFooter
+            scan={scan}
+            extraction={extraction}
+            language={language}
+            onChangeLanguage={() => setIsLanguageSheetOpen(true)}
+          />
+        )
+      }
+    >
+      {showsPages && hasWriteFailed && (
+        <Notice
+          icon={TriangleAlert}
+          tone="error"
+          message={t('scan.notStored')}
+          style={styles.notice}
+        />
+      )}
+      <ScanContent scan={scan} extraction={extraction} capture={capture} />
+      {isLanguageSheetOpen && (
+        <ScanLanguageSheet
+          selectedTag={language}
+          onSelect={changeLanguage}
+          onClose={() => setIsLanguageSheetOpen(false)}
+        />
+      )}
+      {leaveRequest && <LeaveScanDialog scan={scan} request={leaveRequest} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+});
