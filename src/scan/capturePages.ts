@@ -4,6 +4,7 @@ import { snackbarDismissed, snackbarShown } from '../store/snackbarSlice';
 import type { AppThunk, RootState } from '../store/types';
 import { requestAccess, type GatedAction } from '../subscription/access';
 import { selectIsPro } from '../subscription/entitlementSlice';
+import { ignoreCleanupError, removeTemporaryImages } from './imageCleanup';
 import { appendPages, getImageDirectory } from './pageImages';
 import {
   MAX_FREE_PAGE_COUNT,
@@ -107,6 +108,7 @@ export function capturePages(
       return 'cancelled';
     } finally {
       dispatch(captureEnded({ scanId }));
+      dispatch(removeTemporaryImages()).catch(ignoreCleanupError);
     }
   };
 }

@@ -7,6 +7,9 @@ import {
 import { listStoredScanIds } from './scanRecords';
 import { selectScan, selectScans } from './scanSlice';
 
+/** The next launch repeats a cleanup that failed. */
+export function ignoreCleanupError(): void {}
+
 // Each thunk lists files first and reads the state afterwards, so a capture
 // that starts in between keeps its images.
 

@@ -5,6 +5,7 @@ import type { StartListening } from '../store/types';
 import { recoverCapture } from './capturePages';
 import { discardScanIfEmpty } from './editScan';
 import {
+  ignoreCleanupError,
   removeTemporaryImages,
   removeUnreferencedImages,
 } from './imageCleanup';
@@ -38,9 +39,6 @@ const isScanChange = isAnyOf(
   draftAssigned,
 );
 
-/** The next launch repeats a cleanup that failed. */
-function ignoreCleanupError(): void {}
-
 export function addScanListeners(startListening: StartListening): void {
   startListening({
     actionCreator: appLaunched,
@@ -69,11 +67,6 @@ export function addScanListeners(startListening: StartListening): void {
         dispatch(scanWriteFinished({ scanId, isWritten }));
       }
     },
-  });
-  startListening({
-    actionCreator: captureEnded,
-    effect: (_action, { dispatch }) =>
-      dispatch(removeTemporaryImages()).catch(ignoreCleanupError),
   });
   startListening({
     actionCreator: scanRemoved,

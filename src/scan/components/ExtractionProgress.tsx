@@ -9,7 +9,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { spacing } from '../../theme';
 import type { ScanPage } from '../scan';
 import { PageThumbnail } from './PageThumbnail';
-import { useIsLandscape } from './useIsLandscape';
+import { useIsPhoneLandscape } from './useIsPhoneLandscape';
 
 const THUMBNAIL_COUNT = 3;
 
@@ -19,7 +19,7 @@ export function ExtractionProgress({
   pages: ScanPage[];
 }): ReactNode {
   const { t } = useTranslation();
-  const isLandscape = useIsLandscape();
+  const isLandscape = useIsPhoneLandscape();
   const pageCount = pages.length;
   const pendingIndex = pages.findIndex(page => page.status === 'pending');
   const currentIndex = pendingIndex === -1 ? pageCount - 1 : pendingIndex;

@@ -15,7 +15,7 @@ import { pageMoved } from '../scanSlice';
 import { CaptureMethodList } from './CaptureMethodList';
 import { PagePreview } from './PagePreview';
 import { PageStrip } from './PageStrip';
-import { useIsLandscape } from './useIsLandscape';
+import { useIsPhoneLandscape } from './useIsPhoneLandscape';
 
 const MIN_PREVIEW_HEIGHT = 140;
 
@@ -34,7 +34,7 @@ export function PageReview({
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { device, fileSystem } = useServices();
-  const isLandscape = useIsLandscape();
+  const isLandscape = useIsPhoneLandscape();
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   const [requestedIndex, setRequestedIndex] = useState(initialIndex);
   const selectedIndex = Math.min(requestedIndex, pages.length - 1);

@@ -8,7 +8,7 @@ import { spacing } from '../../theme';
 import { extractText, finishScan } from '../extractText';
 import { countPages, type Scan } from '../scan';
 import { extractionCancelled, type Extraction } from '../scanSlice';
-import { useIsLandscape } from './useIsLandscape';
+import { useIsPhoneLandscape } from './useIsPhoneLandscape';
 
 interface ScanFooterProps {
   scan: Scan;
@@ -25,7 +25,7 @@ export function ScanFooter({
 }: ScanFooterProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isLandscape = useIsLandscape();
+  const isLandscape = useIsPhoneLandscape();
 
   function startExtraction(): void {
     void dispatch(extractText(scan, language));

@@ -11,7 +11,7 @@ import { createStyleHook, radius, spacing } from '../../theme';
 import type { CaptureMethod } from '../scan';
 import { CaptureMethodList } from './CaptureMethodList';
 import { PageIllustration } from './PageIllustration';
-import { useIsLandscape } from './useIsLandscape';
+import { useIsPhoneLandscape } from './useIsPhoneLandscape';
 
 interface ScanOptionsProps {
   onCapture: (method: CaptureMethod) => void;
@@ -20,7 +20,7 @@ interface ScanOptionsProps {
 export function ScanOptions({ onCapture }: ScanOptionsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isLandscape = useIsLandscape();
+  const isLandscape = useIsPhoneLandscape();
   const isPro = useAppSelector(selectIsPro);
   const remainingScanCount = useAppSelector(selectRemainingScanCount);
   return (
