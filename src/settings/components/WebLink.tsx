@@ -20,17 +20,17 @@ export function WebLink({ url, ...props }: WebLinkProps): ReactNode {
   if (url === null) {
     return null;
   }
-
-  function showFailure(): void {
-    dispatch(snackbarShown({ message: t('settings.linkFailed', { url }) }));
-  }
-
+  const failureMessage = t('settings.linkFailed', { url });
   return (
     <Button
       role="link"
       tone="text"
       isCompact
-      onPress={() => void device.openUrl(url).catch(showFailure)}
+      onPress={() => {
+        device
+          .openUrl(url)
+          .catch(() => dispatch(snackbarShown({ message: failureMessage })));
+      }}
       {...props}
     />
   );
