@@ -1,0 +1,66 @@
+import { readFileSync } from 'node:fs';
+import { generatePDF } from 'react-native-html-to-pdf';
+import { createPdfRendererAdapter } from '../../src/services/pdfRenderer/pdfRendererAdapter';
+
+jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest
+    .mocked(generatePDF)
+    .mockReset()
+    .mockResolvedValue({ filePath: '/temporary/1.pdf' });
+});
+
+function stallNextConversion() {
+  jest.mocked(generatePDF).mockReturnValueOnce(new Promise(() => {}));
+}
+
+test.each([
+  ['a4', 595, 842],
+  ['letter', 612, 792],
+] as const)(
+  '%s is a white page with margins',
+  async (paperSize, width, height) => {
+    await createPdfRendererAdapter().renderPdf('<p>', paperSize);
+    expect(generatePDF).toHaveBeenCalledWith({
+      html: '<p>',
+      width,
+      height,
+      padding: 54,
+      bgColor: '#FFFFFF',
+    });
+  },
+);
+
+test('a second conversion waits for the first', async () => {
+  stallNextConversion();
+  const renderer = createPdfRendererAdapter();
+  void renderer.renderPdf('first', 'a4');
+  void renderer.renderPdf('second', 'a4');
+  await jest.advanceTimersByTimeAsync(1000);
+  jest.clearAllTimers();
+  expect(generatePDF).toHaveBeenCalledTimes(1);
+});
+
+test('a stalled conversion times out and the next one runs', async () => {
+  stallNextConversion();
+  const renderer = createPdfRendererAdapter();
+  const results = Promise.allSettled([
+    renderer.renderPdf('first', 'a4'),
+    renderer.renderPdf('second', 'a4'),
+  ]);
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(await results).toMatchObject([
+    { status: 'rejected' },
+    { status: 'fulfilled', value: '/temporary/1.pdf' },
+  ]);
+});
+
+test('the patched Android module logs neither its options nor the HTML', () => {
+  const source = readFileSync(
+    'node_modules/react-native-html-to-pdf/android/src/main/java/com/htmltopdf/HtmlToPdfModule.kt',
+    'utf8',
+  );
+  expect(source).not.toMatch(/Log\.\w\(.*\$\{?(options|htmlString)/);
+});
