@@ -1,9 +1,26 @@
 import type { DocumentPicker } from '../src/services/documentPicker/types';
-import type { FakeFileSystem } from './fileSystem.fake';
+import type { FileSystem } from '../src/services/fileSystem/types';
+
+export interface FakeDocumentPicker extends DocumentPicker {
+  /** The file of `fileSystem` that the user selects. Null cancels the picker. */
+  selectedPath: string | null;
+}
 
 export function createFakeDocumentPicker(
-  fileSystem: FakeFileSystem,
-): DocumentPicker {
-  void fileSystem;
-  return { pickFile: async () => null };
+  fileSystem: FileSystem,
+): FakeDocumentPicker {
+  const picker: FakeDocumentPicker = {
+    selectedPath: null,
+    async pickFile() {
+      const path = picker.selectedPath;
+      if (path === null) {
+        return null;
+      }
+      return {
+        byteCount: await fileSystem.getFileSize(path),
+        saveCopy: destinationPath => fileSystem.copyFile(path, destinationPath),
+      };
+    },
+  };
+  return picker;
 }

@@ -1,6 +1,7 @@
 import type { SqlConnection, Sqlite } from '../services/sqlite/types';
 import { createSerialQueue } from '../utils/serialQueue';
 import { MIGRATIONS } from './migrations';
+import { queryNumber } from './queryNumber';
 import { getStorageErrorCode, StorageError } from './storageError';
 
 // journal_size_limit shrinks the write-ahead log after a large transaction.
@@ -41,10 +42,7 @@ export async function runInTransaction<Result>(
 
 async function prepareConnection(connection: SqlConnection): Promise<void> {
   // Reading comes first, so that a damaged or newer file is never written to.
-  const [header] = await connection.queryRows<{ user_version: number }>(
-    'PRAGMA user_version',
-  );
-  const version = header?.user_version ?? 0;
+  const version = await queryNumber(connection, 'PRAGMA user_version');
   if (version > MIGRATIONS.length) {
     throw new StorageError('newerSchema');
   }

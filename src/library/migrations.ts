@@ -21,8 +21,9 @@ const SCHEMA_VERSION_1 = `
     updatedAt TEXT NOT NULL,
     deletedAt TEXT
   ) STRICT;
-  CREATE INDEX notesByDate ON notes (deletedAt, createdAt, id, folderId);
-  CREATE INDEX notesByTitle ON notes (deletedAt, titleSortKey, id, folderId);
+  CREATE INDEX notesByDate ON notes (createdAt, id, deletedAt, folderId);
+  CREATE INDEX notesByTitle ON notes (titleSortKey, id, deletedAt, folderId);
+  CREATE INDEX deletedNotes ON notes (deletedAt) WHERE deletedAt IS NOT NULL;
 
   CREATE TABLE noteBodies (
     noteKey INTEGER PRIMARY KEY REFERENCES notes ON DELETE CASCADE,

@@ -32,6 +32,11 @@ export interface NoteRepository {
   purgeExpiredNotes(): Promise<void>;
 }
 
+/** A note whose `deletedAt` is at or before this timestamp is due for the purge. */
+export function getPurgeCutoff(): string {
+  return new Date(Date.now() - RETENTION_MS).toISOString();
+}
+
 export function createNoteRepository(database: Database): NoteRepository {
   function commitStatement(
     sql: string,
@@ -104,7 +109,7 @@ export function createNoteRepository(database: Database): NoteRepository {
 
     purgeExpiredNotes: () =>
       commitStatement('DELETE FROM notes WHERE deletedAt <= ?', [
-        new Date(Date.now() - RETENTION_MS).toISOString(),
+        getPurgeCutoff(),
       ]),
   };
 }
