@@ -7,6 +7,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { DatabaseGate } from './src/backup/components/DatabaseGate';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { i18n } from './src/i18n';
 import { AppNavigator } from './src/navigation/AppNavigator';
@@ -25,7 +26,9 @@ export function App({ services }: { services: Services }): ReactNode {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <ErrorBoundary>
-                <AppNavigator />
+                <DatabaseGate>
+                  <AppNavigator />
+                </DatabaseGate>
               </ErrorBoundary>
             </KeyboardProvider>
           </SafeAreaProvider>

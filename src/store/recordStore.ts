@@ -18,6 +18,8 @@ export interface RecordStore {
   listKeys(prefix: string): string[];
   /** Lists the records that failed validation in `readRecord`. */
   listUnreadableKeys(): string[];
+  /** Moves those records to keys that no feature reads, so they are reported once. */
+  archiveUnreadableRecords(): void;
 }
 
 function tryOperation(operation: () => void): boolean {
@@ -69,5 +71,13 @@ export function createRecordStore(storage: KeyValueStorage): RecordStore {
     listKeys: prefix =>
       storage.getAllKeys().filter(key => key.startsWith(prefix)),
     listUnreadableKeys: () => [...unreadableJsonByKey.keys()],
+    archiveUnreadableRecords() {
+      for (const key of [...unreadableJsonByKey.keys()]) {
+        tryOperation(() => {
+          preserveUnreadableRecord(key);
+          storage.removeKeys([key]);
+        });
+      }
+    },
   };
 }

@@ -15,6 +15,8 @@ export const common = {
   pro: 'Pro',
   settingsNotSaved:
     'This setting could not be saved. Your phone may be out of space.',
+  settingsReset:
+    'Some settings could not be read and were reset. Your notes are safe.',
   today: 'Today',
   yesterday: 'Yesterday',
   wordCount_one: '{{count, number}} word',
