@@ -1,4 +1,7 @@
-import Sheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import Sheet, {
+  BottomSheetView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,9 +52,8 @@ export function BottomSheet({
           enablePanDownToClose
           enableContentPanningGesture={false}
           animationConfigs={ANIMATION_CONFIG}
-          backgroundStyle={styles.background}
-          handleStyle={styles.handle}
-          handleIndicatorStyle={styles.handleIndicator}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
           onClose={onClose}
         >
           <BottomSheetView>
@@ -86,6 +88,21 @@ export function BottomSheet({
   );
 }
 
+// The library's default background and handle are announced as sliders.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View testID="sheet-handle" style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
 const useStyles = createStyleHook(palette => ({
   container: {
     flex: 1,
@@ -101,8 +118,17 @@ const useStyles = createStyleHook(palette => ({
     borderTopRightRadius: radius.largeCard,
     backgroundColor: palette.surface,
   },
-  handle: { height: HANDLE_HEIGHT, justifyContent: 'center' },
-  handleIndicator: { width: 32, backgroundColor: palette.outline },
+  handle: {
+    height: HANDLE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  handleIndicator: {
+    width: 32,
+    height: 4,
+    borderRadius: radius.full,
+    backgroundColor: palette.outline,
+  },
   header: {
     gap: spacing.lg,
     paddingHorizontal: spacing.xl,

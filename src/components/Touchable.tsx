@@ -6,9 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { usePalette } from '../theme';
-
-const RIPPLE_ALPHA_HEX = '1F';
+import { toStateLayerColor, usePalette } from '../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -21,7 +19,7 @@ export function Touchable({ style, ...props }: TouchableProps): ReactNode {
     <Pressable
       role="button"
       android_ripple={{
-        color: palette.onSurface + RIPPLE_ALPHA_HEX,
+        color: toStateLayerColor(palette.onSurface),
         foreground: true,
       }}
       style={({ pressed }) => [

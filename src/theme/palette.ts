@@ -80,3 +80,8 @@ export const tones = {
 } satisfies Record<string, { background: ColorRole; foreground: ColorRole }>;
 
 export type Tone = keyof typeof tones;
+
+/** Returns the opaque `hexColor` at 12% opacity. */
+export function toStateLayerColor(hexColor: string): string {
+  return `${hexColor}1F`;
+}
