@@ -2,12 +2,12 @@ import { createKeyValueStorageAdapter } from '../../src/services/keyValueStorage
 import type { Services } from '../../src/services/types';
 import { createFakeAnalytics } from '../../test/analytics.fake';
 import { fakeConfig } from '../../test/config.fake';
-import { createFakeKeyValueStorage } from '../../test/keyValueStorage.fake';
 import { createFakeNetwork } from '../../test/network.fake';
 import { createFakePermissions } from '../../test/permissions.fake';
 import { createBrowserBilling } from './billing';
 import { createBrowserDevice } from './device';
 import { createBrowserDocumentPicker } from './documentPicker';
+import { createBrowserDraftStorage } from './draftStorage';
 import { createBrowserFileSystem } from './fileSystem';
 import { createBrowserOcr } from './ocr';
 import { getPreviewOption } from './previewOptions';
@@ -30,10 +30,7 @@ export function createBrowserServices(): Services {
     config: fakeConfig,
     device: createBrowserDevice(),
     documentPicker: createBrowserDocumentPicker(fileSystem),
-    draftStorage:
-      getPreviewOption('disk') === 'full'
-        ? createFakeKeyValueStorage({ isFull: true })
-        : createKeyValueStorageAdapter('drafts'),
+    draftStorage: createBrowserDraftStorage(),
     fileSystem,
     network: createFakeNetwork({
       isOnline: getPreviewOption('network') !== 'offline',

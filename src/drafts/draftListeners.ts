@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { appBackgrounded, appForegrounded } from '../store/lifecycleSlice';
 import type { StartListening } from '../store/types';
 import { getDraftKey } from './draftRecords';
 import {
@@ -7,15 +8,21 @@ import {
   draftEdited,
   draftRemoved,
   draftWriteFinished,
+  draftWriteRequested,
   selectDraftEntry,
 } from './draftsSlice';
 
-const isDraftChange = isAnyOf(captureAppended, draftEdited, draftBodyReplaced);
+const requiresWrite = isAnyOf(
+  draftWriteRequested,
+  captureAppended,
+  draftEdited,
+  draftBodyReplaced,
+);
 
 /** Writes each change synchronously. The editor throttles typing before it reaches the store. */
 export function addDraftListeners(startListening: StartListening): void {
   startListening({
-    matcher: isDraftChange,
+    matcher: requiresWrite,
     effect({ payload: { draftId } }, { dispatch, getState, extra }) {
       const entry = selectDraftEntry(getState(), draftId);
       if (entry) {
@@ -24,6 +31,16 @@ export function addDraftListeners(startListening: StartListening): void {
           entry.draft,
         );
         dispatch(draftWriteFinished({ draftId, isWritten }));
+      }
+    },
+  });
+  startListening({
+    matcher: isAnyOf(appForegrounded, appBackgrounded),
+    effect(_action, { dispatch, getState }) {
+      for (const { draft, status } of Object.values(getState().drafts)) {
+        if (status === 'writeFailed') {
+          dispatch(draftWriteRequested({ draftId: draft.id }));
+        }
       }
     },
   });

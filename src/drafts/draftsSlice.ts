@@ -1,4 +1,5 @@
 import {
+  createAction,
   createSelector,
   createSlice,
   type PayloadAction,
@@ -26,6 +27,11 @@ type DraftAction<Fields = unknown> = PayloadAction<
 >;
 
 const initialState: DraftsState = {};
+
+/** Stores the draft as it is. */
+export const draftWriteRequested = createAction<{ draftId: string }>(
+  'drafts/draftWriteRequested',
+);
 
 export const draftsSlice = createSlice({
   name: 'drafts',

@@ -54,7 +54,11 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Record" component={RecordScreen} />
         <Stack.Screen name="Scan" component={ScanScreen} />
-        <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen
+          name="Editor"
+          component={EditorScreen}
+          getId={({ params }) => params.draftId}
+        />
         <Stack.Screen name="Note" component={NoteScreen} />
         <Stack.Screen name="Folders" component={FoldersScreen} />
         <Stack.Screen

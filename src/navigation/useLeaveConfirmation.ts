@@ -1,6 +1,8 @@
 import {
+  StackActions,
   useNavigation,
   usePreventRemove,
+  useRoute,
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState } from 'react';
@@ -20,6 +22,7 @@ export function useLeaveConfirmation(
   shouldConfirm: () => boolean = () => true,
 ): LeaveRequest | null {
   const navigation = useNavigation();
+  const route = useRoute();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
     null,
   );
@@ -28,6 +31,10 @@ export function useLeaveConfirmation(
   usePreventRemove(isEnabled, ({ data: { action } }) => {
     if (shouldConfirm()) {
       setPendingAction(action);
+      // A deep link can remove a covered route, whose dialog would be invisible.
+      if (!navigation.isFocused()) {
+        navigation.dispatch(StackActions.popTo(route.name, route.params));
+      }
     } else {
       navigation.dispatch(action);
     }

@@ -5,6 +5,7 @@ export const editor = {
   titleLabel: 'Title',
   bodyLabel: 'Note text',
   bodyPlaceholder: 'Type here, or tap Add to record or scan.',
+  hideKeyboard: 'Hide keyboard',
   save: 'Save',
   saveLockedHint: 'Needs Sayleaf Pro',
   saveSheetTitle: 'Save to folder',
@@ -48,8 +49,7 @@ export const editor = {
     storageFailed: 'Could not save this note',
     storageFailedMessage:
       'Your text is still here. Try saving again, or copy or share it now.',
-    copy: 'Copy',
-    share: 'Share',
+
     keepEditing: 'Keep editing',
   },
 } as const;

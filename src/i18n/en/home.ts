@@ -19,12 +19,13 @@ export const home = {
   },
   unfinishedScan: { title: 'Unfinished scan', continue: 'Continue' },
   damagedDraft: {
-    notice: 'Some unsaved text is damaged and cannot be opened.',
+    notice: 'A draft is damaged. Your other work is safe.',
     details: 'Details',
     title: 'Damaged draft',
     message:
-      'Your other drafts and notes are not affected. The damaged data stays on this phone. Copy it to rescue any text that is still readable.',
-    copy: 'Copy damaged data',
+      'Your other drafts and notes are not affected. Open the damaged data to rescue any text that is still readable.',
+    recover: 'Open what is left',
+    recoveredTitle: 'Recovered text',
     hide: 'Hide this message',
   },
 } as const;

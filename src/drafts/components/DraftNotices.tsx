@@ -1,0 +1,57 @@
+import Languages from 'lucide-react-native/icons/languages';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { useAppDispatch } from '../../store/hooks';
+import {
+  draftBodyReplaced,
+  draftWriteRequested,
+  type DraftEntry,
+} from '../draftsSlice';
+import type { Autosave } from '../useAutosave';
+
+interface DraftNoticesProps {
+  entry: DraftEntry;
+  autosave: Autosave;
+}
+
+export function DraftNotices({
+  entry,
+  autosave,
+}: DraftNoticesProps): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { id: draftId, replacedBody } = entry.draft;
+
+  function restoreBody(body: string): void {
+    autosave.flushChanges();
+    dispatch(draftBodyReplaced({ draftId, body }));
+  }
+
+  return (
+    <>
+      {entry.status === 'writeFailed' && (
+        <Notice
+          icon={TriangleAlert}
+          tone="error"
+          message={t('editor.autosaveFailed')}
+          button={{
+            label: t('common.tryAgain'),
+            onPress: () => dispatch(draftWriteRequested({ draftId })),
+          }}
+        />
+      )}
+      {replacedBody !== null && (
+        <Notice
+          icon={Languages}
+          message={t('editor.textReplaced')}
+          button={{
+            label: t('common.undo'),
+            onPress: () => restoreBody(replacedBody),
+          }}
+        />
+      )}
+    </>
+  );
+}
