@@ -125,7 +125,7 @@ export const library = {
     restore: 'Restore',
     restoreNamed: 'Restore {{title}}',
     purge: 'Delete forever',
-    purgeNamed: 'Delete {{title}} forever',
+    purgeNamed: 'Delete forever: {{title}}',
     purgeTitle: 'Delete “{{title}}” forever?',
     purgeAll: 'Delete all',
     purgeAllTitle_one: 'Delete 1 note forever?',
