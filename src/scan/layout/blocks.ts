@@ -46,10 +46,6 @@ function mergeLabelColumns(columns: Box[][]): Box[][] {
 
 function splitColumns(boxes: Box[], depth: number): Block[] {
   const columns = groupByColumn(boxes, projectColumns(boxes));
-  // One line beside the text, such as an equation number, is not a column.
-  if (columns.filter(column => column.length > 1).length < 2) {
-    return [createTextBlock(boxes)];
-  }
   const table = columns.some(isLabelColumn) && findTable(boxes);
   return table
     ? splitAroundTable(boxes, table, depth)

@@ -3,11 +3,17 @@ import type { Box, Interval, Row } from './types';
 
 // Engines pad their boxes, so neighbors can overlap. In line heights.
 const BOX_PADDING = 0.25;
+// The lines of loosely spaced columns can alternate without overlapping.
+const MAX_SIDE_BY_SIDE_GAP = 0.2;
 // Bounds the work for each row. Text with more columns is read by row.
 const MAX_COLUMN_COUNT = 24;
 
 export function getMedianHeight(boxes: Pick<Box, 'height'>[]): number {
   return getMedian(boxes.map(box => box.height));
+}
+
+export function getCharacterWidth({ left, right, text }: Box): number {
+  return (right - left) / text.length;
 }
 
 /** Negative if the boxes overlap vertically. */
@@ -24,7 +30,7 @@ export function areSideBySide(upper: Box, lower: Box): boolean {
   const first = removePadding(upper);
   const second = removePadding(lower);
   return (
-    getVerticalGap(upper, lower) < 0 &&
+    getVerticalGap(upper, lower) < MAX_SIDE_BY_SIDE_GAP * lower.height &&
     (first.right < second.left || second.right < first.left)
   );
 }

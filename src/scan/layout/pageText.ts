@@ -2,11 +2,12 @@ import { PARAGRAPH_SEPARATOR } from '../../utils/text';
 import { getLastItem, splitIntoGroups } from './arrays';
 import { splitIntoBlocks } from './blocks';
 import { endsWithHyphen, findCompounds, joinWrappedLines } from './hyphenation';
-import { classifyLineBreaks, type TextLine } from './paragraphs';
+import { classifyLineBreaks, type TextLine } from './lineBreaks';
+import { splitIntoParagraphs } from './paragraphs';
 import {
-  endsSentence,
   startsWithListMarker,
   startsWithLowercase,
+  startsWithUppercaseOrDigit,
 } from './textPatterns';
 import type { RecognizedLine, TableRow } from './types';
 
@@ -21,22 +22,24 @@ function formatTable(rows: TableRow[], compounds: Set<string>): TextLine[] {
       )
       .join('\t')
       .trimEnd(),
-    isFull: false,
     breakAfter: index === rows.length - 1 ? 'paragraph' : 'line',
   }));
 }
 
-/** A sentence also continues in the next column or below a figure. */
-function isContinuation(line: TextLine, previous: TextLine): boolean {
-  if (previous.breakAfter !== 'paragraph') {
-    return previous.breakAfter === 'wrap';
+/** In a script without case, only a wrapped line can be told from a heading. */
+function canResumeSentence({ text, breakAfter }: TextLine): boolean {
+  if (startsWithListMarker(text) || text.includes('\t')) {
+    return false;
   }
+  return breakAfter === 'wrap'
+    ? !startsWithUppercaseOrDigit(text)
+    : startsWithLowercase(text);
+}
+
+function isContinuation(line: TextLine, previous: TextLine): boolean {
   return (
-    (previous.isFull || endsWithHyphen(previous.text)) &&
-    !endsSentence(previous.text) &&
-    startsWithLowercase(line.text) &&
-    !startsWithListMarker(line.text) &&
-    !line.text.includes('\t')
+    previous.breakAfter === 'wrap' ||
+    (previous.breakAfter === 'interruption' && canResumeSentence(line))
   );
 }
 
@@ -48,7 +51,7 @@ export function composePageText(lines: RecognizedLine[]): string {
   ).flatMap(block =>
     block.kind === 'table'
       ? formatTable(block.rows, compounds)
-      : classifyLineBreaks(block.rows),
+      : splitIntoParagraphs(block.rows).flatMap(classifyLineBreaks),
   );
   return splitIntoGroups(
     textLines,

@@ -1,5 +1,5 @@
 import { getLastItem, getMean, getSum, type NonEmptyArray } from './arrays';
-import { sortFromTop } from './geometry';
+import { getCharacterWidth, sortFromTop } from './geometry';
 import type { Box } from './types';
 
 /** A segment that would be parallel to an axis in a photo taken head-on. */
@@ -13,8 +13,8 @@ interface SlopeSample {
 // A steeper segment is rotated text, not perspective.
 const MAX_SLOPE = 0.35;
 const MIN_MARGIN_LINE_COUNT = 8;
-// The drift of a margin from one line to the next, in line heights.
-const MARGIN_TOLERANCE = 0.4;
+// The drift of a margin from one line to the next, in characters.
+const MARGIN_TOLERANCE = 0.8;
 const MAX_OPEN_MARGIN_COUNT = 12;
 // Samples closer than this fraction of their length do not determine a gradient.
 const MIN_SAMPLE_SPREAD = 0.03;
@@ -71,7 +71,7 @@ function findMargins(boxes: Box[]): NonEmptyArray<Box>[] {
       .findLast(
         candidate =>
           Math.abs(getLastItem(candidate).left - box.left) <
-          MARGIN_TOLERANCE * box.height,
+          MARGIN_TOLERANCE * getCharacterWidth(box),
       );
     if (margin) {
       margin.push(box);

@@ -1,15 +1,16 @@
-import { getLastItem, splitIntoGroups } from './arrays';
+import { getAdjacentPairs, splitIntoGroups } from './arrays';
 import {
   areSideBySide,
   getMedianHeight,
   getVerticalGap,
+  groupByColumn,
   groupByRow,
   hasGutter,
   projectColumns,
 } from './geometry';
 import type { Box } from './types';
 
-/** A horizontal strip of the page: one box, or a chain of boxes that are side by side. */
+/** A horizontal strip of the page: one box and the boxes beside it. */
 interface Band {
   boxes: Box[];
   /** Both gaps are in line heights, at most `WIDE_GAP`. */
@@ -17,7 +18,7 @@ interface Band {
   gapBelow: number;
 }
 
-export interface Section {
+interface Section {
   boxes: Box[];
   hasColumns: boolean;
 }
@@ -33,7 +34,7 @@ function splitIntoBands(boxes: Box[]): Band[] {
       : WIDE_GAP;
   const groups = splitIntoGroups(
     boxes,
-    (box, group) => !areSideBySide(getLastItem(group), box),
+    (box, [firstBox]) => !areSideBySide(firstBox, box),
   );
   return groups.map((group, index) => ({
     boxes: group,
@@ -99,31 +100,41 @@ function countLeadingBands(bandsAbove: Band[], columnBands: Band[]): number {
   );
 }
 
+/** One line beside the text, such as an equation number, is not a column. */
+function hasSeveralColumns(boxes: Box[]): boolean {
+  const columns = groupByColumn(boxes, projectColumns(boxes));
+  return columns.filter(column => column.length > 1).length > 1;
+}
+
+/** Returns the start and end index in `bands` of each section with columns. */
+function findColumnRanges(bands: Band[]): [number, number][] {
+  const ranges: [number, number][] = [];
+  let endIndex = 0;
+  bands.forEach((band, index) => {
+    if (index >= endIndex && isMultiColumnBand(band)) {
+      const bandsAbove = bands.slice(endIndex, index);
+      endIndex = findEndIndex(bands, index);
+      const columnBands = bands.slice(index, endIndex);
+      ranges.push([
+        index - countLeadingBands(bandsAbove, columnBands),
+        endIndex,
+      ]);
+    }
+  });
+  return ranges.filter(range =>
+    hasSeveralColumns(getBoxes(bands.slice(...range))),
+  );
+}
+
 /** Cuts `boxes` horizontally wherever columns start or end, for example at a spanning title. */
 export function splitIntoSections(boxes: Box[]): Section[] {
   const bands = splitIntoBands(boxes);
-  const sections: Section[] = [];
-  let nextIndex = 0;
-
-  function addSection(endIndex: number, hasColumns: boolean): void {
-    sections.push({
-      boxes: getBoxes(bands.slice(nextIndex, endIndex)),
-      hasColumns,
-    });
-    nextIndex = endIndex;
-  }
-
-  bands.forEach((band, index) => {
-    if (index >= nextIndex && isMultiColumnBand(band)) {
-      const endIndex = findEndIndex(bands, index);
-      const leadingBandCount = countLeadingBands(
-        bands.slice(nextIndex, index),
-        bands.slice(index, endIndex),
-      );
-      addSection(index - leadingBandCount, false);
-      addSection(endIndex, true);
-    }
-  });
-  addSection(bands.length, false);
-  return sections.filter(section => section.boxes.length > 0);
+  const cutIndexes = [0, ...findColumnRanges(bands).flat(), bands.length];
+  return getAdjacentPairs(cutIndexes)
+    .map((range, index) => ({
+      boxes: getBoxes(bands.slice(...range)),
+      // The cuts alternate between the start and the end of columns.
+      hasColumns: index % 2 === 1,
+    }))
+    .filter(section => section.boxes.length > 0);
 }

@@ -1,10 +1,4 @@
-import {
-  getAdjacentPairs,
-  getFraction,
-  getLastItem,
-  getMedian,
-  splitIntoGroups,
-} from './arrays';
+import { getFraction, getLastItem, getMean, splitIntoGroups } from './arrays';
 import {
   getMedianHeight,
   getVerticalGap,
@@ -13,21 +7,24 @@ import {
   hasGutter,
   projectColumns,
 } from './geometry';
+import { splitIntoTableRows } from './tableRows';
 import {
   endsSentence,
+  isBulletedItem,
   isLabel,
-  isNumber,
   isShortText,
-  startsWithLowercase,
+  startsWithUppercaseOrDigit,
 } from './textPatterns';
-import type { Box, Row, TableRow } from './types';
+import type { Box, Interval, Row, TableRow } from './types';
 
-const MIN_ROW_COUNT = 3;
+const MIN_ROW_COUNT = 2;
+
 // In line heights.
 const MAX_ROW_GAP = 3;
+const ALIGNMENT_TOLERANCE = 0.4;
+
 const MIN_LABEL_FRACTION = 0.7;
-// Lines within a cell are closer than this fraction of the pitch between rows.
-const MAX_CELL_PITCH_RATIO = 0.85;
+const MIN_VALID_ROW_FRACTION = 0.75;
 const MIN_FULL_LINE_FRACTION = 0.85;
 
 export function isLabelColumn(boxes: Box[]): boolean {
@@ -54,77 +51,79 @@ function splitIntoGrids(rows: Row[]): Row[][] {
   });
 }
 
-/**
- * Each key and each number belongs to a new table row, which starts at the
- * widest pitch since the previous one. Other lines are wrapped cell text.
- */
-function findRowStartIndexes(grid: Row[], keys: Set<Box>): Set<number> {
-  const pitches = getAdjacentPairs(grid).map(
-    ([[upper], [lower]]) => lower.centerY - upper.centerY,
-  );
-  const anchors = grid.flatMap((row, index) => {
-    const anchor = row.find(
-      box => index === 0 || keys.has(box) || isNumber(box.text),
-    );
-    return anchor ? [{ index, text: anchor.text }] : [];
-  });
-  const starts = getAdjacentPairs(anchors).map(([previous, anchor]) => {
-    const candidates = pitches.slice(previous.index, anchor.index);
-    const pitch = Math.max(...candidates);
-    const offset = candidates.findLastIndex(
-      candidate => candidate >= MAX_CELL_PITCH_RATIO * pitch,
-    );
-    return { index: previous.index + offset + 1, pitch, text: anchor.text };
-  });
-  const maxCellPitch =
-    MAX_CELL_PITCH_RATIO * getMedian(starts.map(start => start.pitch));
-  return new Set(
-    starts
-      // A key can wrap too.
-      .filter(
-        ({ pitch, text }) =>
-          pitch >= maxCellPitch || !startsWithLowercase(text),
-      )
-      .map(start => start.index),
-  );
-}
-
-/** True if `cell` stops in the middle of a paragraph, as prose beside a figure's labels would. */
-function isTruncatedParagraph(cell: Box[]): boolean {
-  const lastBox = cell.at(-1);
-  const widths = cell.map(box => box.right - box.left);
-  return (
-    lastBox !== undefined &&
-    cell.length > 1 &&
-    !isShortText(lastBox.text) &&
-    !endsSentence(lastBox.text) &&
-    lastBox.right - lastBox.left > MIN_FULL_LINE_FRACTION * Math.max(...widths)
-  );
+function getFilledCells(row: TableRow): Box[][] {
+  return row.filter(cell => cell.length > 0);
 }
 
 function hasSeveralCells(row: TableRow): boolean {
-  return row.filter(cell => cell.length > 0).length > 1;
+  return getFilledCells(row).length > 1;
+}
+
+/** True if the cells of `row` share their top, their middle or their bottom. */
+function isAlignedRow(row: TableRow): boolean {
+  const tolerance = ALIGNMENT_TOLERANCE * getMedianHeight(row.flat());
+  const cellCenters = getFilledCells(row).map(cell =>
+    cell.map(box => box.centerY),
+  );
+  return [
+    cellCenters.map(centers => Math.min(...centers)),
+    cellCenters.map(getMean),
+    cellCenters.map(centers => Math.max(...centers)),
+  ].some(
+    positions => Math.max(...positions) - Math.min(...positions) < tolerance,
+  );
+}
+
+/** True if a sentence runs on into `nextRow`, as in prose beside the labels of a figure. */
+function splitsSentence(
+  row: TableRow,
+  nextRow: TableRow,
+  columns: Interval[],
+): boolean {
+  return columns.some(({ left, right }, index) => {
+    const lastBox = row[index]?.at(-1);
+    const nextBox = nextRow[index]?.[0];
+    return (
+      lastBox &&
+      nextBox &&
+      lastBox.right - left > MIN_FULL_LINE_FRACTION * (right - left) &&
+      !isShortText(lastBox.text) &&
+      !endsSentence(lastBox.text) &&
+      !startsWithUppercaseOrDigit(nextBox.text)
+    );
+  });
+}
+
+function isValidTable(rows: TableRow[], columns: Interval[]): boolean {
+  const validRowCount = rows.filter(
+    (row, index) =>
+      hasSeveralCells(row) &&
+      isAlignedRow(row) &&
+      !splitsSentence(row, rows[index + 1] ?? [], columns),
+  ).length;
+  return (
+    validRowCount >= MIN_ROW_COUNT &&
+    validRowCount > MIN_VALID_ROW_FRACTION * rows.filter(hasSeveralCells).length
+  );
 }
 
 function parseTable(grid: Row[]): TableRow[] | undefined {
   const columns = projectColumns(grid.flat());
-  const keys =
-    hasGutter(columns) &&
-    groupByColumn(grid.flat(), columns).find(isLabelColumn);
-  if (!keys) {
+  if (!hasGutter(columns)) {
     return undefined;
   }
-  const startIndexes = findRowStartIndexes(grid, new Set(keys));
-  const gridRows = splitIntoGroups(grid, (_row, _group, index) =>
-    startIndexes.has(index),
-  ).map(rows => groupByColumn(rows.flat(), columns));
-  const table = gridRows.slice(0, gridRows.findLastIndex(hasSeveralCells) + 1);
-  const validRowCount = table.filter(
-    row => hasSeveralCells(row) && !row.some(isTruncatedParagraph),
-  ).length;
-  return validRowCount >= MIN_ROW_COUNT && validRowCount > table.length / 2
-    ? table
-    : undefined;
+  const columnBoxes = groupByColumn(grid.flat(), columns);
+  const keys = columnBoxes.find(isLabelColumn);
+  const startsWithList =
+    getFraction(columnBoxes[0] ?? [], box => isBulletedItem(box.text)) > 0.5;
+  if (!keys || startsWithList) {
+    return undefined;
+  }
+  const rows = splitIntoTableRows(grid, keys).map(boxes =>
+    groupByColumn(boxes, columns),
+  );
+  const table = rows.slice(0, rows.findLastIndex(hasSeveralCells) + 1);
+  return isValidTable(table, columns) ? table : undefined;
 }
 
 /** Returns the first table in `boxes`: rows that share gutters and have a column of labels. */

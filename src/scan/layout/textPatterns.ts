@@ -2,7 +2,8 @@ import { isUnspacedCharacter } from '../../utils/text';
 
 const MAX_SHORT_TEXT_LENGTH = 22;
 
-const BULLET = /^([•◦▪▫■□●○◆◇▶►▸‣⁃·・➢➤✓✔☐☑①-⑳]|[-–—*+>](\s|$))/;
+// The ranges are arrows, circled numbers, geometric shapes, check boxes and dingbats.
+const BULLET = /^([•‣⁃·・→-⇒①-⑳■-◿☐-☒✀-➿]|[-–—*+>](\s|$))/;
 // For example "1.", "2.3)", "(a)", "iv." and "[12]".
 const ENUMERATOR = /^[([]?(\d{1,3}(\.\d{1,2})*|[a-z]|[ivx]{2,4})[.)\]](\s|$)/i;
 const CJK_ENUMERATOR = /^（?[\d０-９一二三四五六七八九十]{1,3}[、．）]/;
@@ -10,6 +11,10 @@ const SENTENCE_END = /[.!?:。！？：؟।]["'”’»)」』）]*$/;
 // Hebrew, Arabic, Syriac and Thaana, with their presentation forms.
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u07bf\ufb1d-\ufdff\ufe70-\ufefc]/;
 const NUMBER = /^[\d\s.,:/%()+−–$€£¥-]+$/;
+
+export function isBulletedItem(text: string): boolean {
+  return text.length > 1 && BULLET.test(text);
+}
 
 export function startsWithListMarker(text: string): boolean {
   return [BULLET, ENUMERATOR, CJK_ENUMERATOR].some(marker => marker.test(text));
@@ -47,8 +52,8 @@ export function isShortText(text: string): boolean {
 /** True for a name or a value: short, and neither a sentence nor a list item. */
 export function isLabel(text: string): boolean {
   const isSentenceOrListItem =
-    text.includes(' ') && (endsSentence(text) || startsWithListMarker(text));
-  return isShortText(text) && (text.endsWith(':') || !isSentenceOrListItem);
+    text.includes(' ') && (text.endsWith('.') || startsWithListMarker(text));
+  return isShortText(text) && !isSentenceOrListItem && !isBulletedItem(text);
 }
 
 /** True for an equation or source code. */
