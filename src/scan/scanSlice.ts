@@ -17,6 +17,8 @@ export interface Extraction {
 export interface ScanEntry {
   scan: Scan;
   extraction: Extraction | null;
+  /** May exceed the last index; the last page is then selected. */
+  selectedPageIndex: number;
   hasWriteFailed: boolean;
 }
 
@@ -29,6 +31,15 @@ export interface UnfinishedScan {
 
 type ScanState = Record<string, ScanEntry>;
 type ScanAction<Fields = unknown> = PayloadAction<{ scanId: string } & Fields>;
+
+export function createScanEntry(scan: Scan): ScanEntry {
+  return {
+    scan,
+    extraction: null,
+    selectedPageIndex: 0,
+    hasWriteFailed: false,
+  };
+}
 
 /** The reducer ignores a removed scan, whose asynchronous work can still report. */
 function createEntryReducer<Fields>(
@@ -49,7 +60,7 @@ export const scanSlice = createSlice({
   initialState,
   reducers: {
     scanAdded(state, { payload: scan }: PayloadAction<Scan>) {
-      state[scan.id] ??= { scan, extraction: null, hasWriteFailed: false };
+      state[scan.id] ??= createScanEntry(scan);
     },
     scanRemoved(state, { payload }: ScanAction) {
       delete state[payload.scanId];
@@ -60,8 +71,9 @@ export const scanSlice = createSlice({
       },
     ),
     captureStarted: createEntryReducer<{ method: CaptureMethod }>(
-      ({ scan }, { method }) => {
-        scan.pendingCapture = method;
+      (entry, { method }) => {
+        entry.scan.pendingCapture = method;
+        entry.selectedPageIndex = entry.scan.pages.length;
       },
     ),
     captureEnded: createEntryReducer(({ scan }) => {
@@ -72,6 +84,9 @@ export const scanSlice = createSlice({
         scan.pages.splice(index, 0, page);
       },
     ),
+    pageSelected: createEntryReducer<{ index: number }>((entry, { index }) => {
+      entry.selectedPageIndex = index;
+    }),
     pageMoved: createEntryReducer<{ fromIndex: number; toIndex: number }>(
       ({ scan }, { fromIndex, toIndex }) => {
         const movedPages = scan.pages.splice(fromIndex, 1);
@@ -134,6 +149,7 @@ export const {
   captureStarted,
   captureEnded,
   pageInserted,
+  pageSelected,
   pageMoved,
   pageRemoved,
   extractionStarted,

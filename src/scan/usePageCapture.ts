@@ -13,8 +13,6 @@ export interface FailedCapture {
 
 export interface PageCapture {
   failure: FailedCapture | null;
-  /** The index at which the latest capture appends its pages. */
-  firstNewPageIndex: number;
   startCapture: (method: CaptureMethod) => void;
   dismissFailure: () => void;
 }
@@ -24,7 +22,6 @@ export function usePageCapture(scan: Scan): PageCapture {
   const { permissions } = useServices();
   const isInForeground = useAppSelector(selectIsInForeground);
   const [failure, setFailure] = useState<FailedCapture | null>(null);
-  const [firstNewPageIndex, setFirstNewPageIndex] = useState(0);
 
   // The user may return from Settings with the permission granted.
   useEffect(() => {
@@ -39,7 +36,6 @@ export function usePageCapture(scan: Scan): PageCapture {
 
   async function startCapture(method: CaptureMethod): Promise<void> {
     setFailure(null);
-    setFirstNewPageIndex(scan.pages.length);
     const status = await dispatch(capturePages(scan, method));
     if (status === 'denied' || status === 'unavailable') {
       setFailure({ method, status });
@@ -48,7 +44,6 @@ export function usePageCapture(scan: Scan): PageCapture {
 
   return {
     failure,
-    firstNewPageIndex,
     startCapture: method => void startCapture(method),
     dismissFailure: () => setFailure(null),
   };

@@ -10,6 +10,7 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { discardScanIfEmpty } from './editScan';
 import { createScan } from './scan';
 import {
+  createScanEntry,
   isScanFinished,
   selectScanEntry,
   selectUnfinishedScans,
@@ -37,14 +38,11 @@ export function useRouteScan({
       selectUnfinishedScans(state).find(scan => scan.draftId === draftId)?.id,
   );
   // The store holds a scan only from its first capture on.
-  const [initialEntry] = useState<ScanEntry>(() => ({
-    scan: createScan(
-      scanId ?? draftScanId ?? device.createUuid(),
-      draftId ?? null,
+  const [initialEntry] = useState(() =>
+    createScanEntry(
+      createScan(scanId ?? draftScanId ?? device.createUuid(), draftId ?? null),
     ),
-    extraction: null,
-    hasWriteFailed: false,
-  }));
+  );
   const entry =
     useAppSelector(state => selectScanEntry(state, initialEntry.scan.id)) ??
     initialEntry;
@@ -72,5 +70,9 @@ export function useRouteScan({
     [dispatch, scan.id],
   );
 
-  return { ...entry, leaveRequest };
+  const selectedPageIndex = Math.min(
+    entry.selectedPageIndex,
+    scan.pages.length - 1,
+  );
+  return { ...entry, selectedPageIndex, leaveRequest };
 }

@@ -7,9 +7,10 @@ import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import type { StackScreenProps } from '../navigation/types';
+import { ExtractionFooter } from '../scan/components/ExtractionFooter';
 import { LeaveScanDialog } from '../scan/components/LeaveScanDialog';
+import { ReviewFooter } from '../scan/components/ReviewFooter';
 import { ScanContent } from '../scan/components/ScanContent';
-import { ScanFooter } from '../scan/components/ScanFooter';
 import { ScanLanguageSheet } from '../scan/components/ScanLanguageSheet';
 import { extractText } from '../scan/extractText';
 import { usePageCapture } from '../scan/usePageCapture';
@@ -22,7 +23,7 @@ import { spacing } from '../theme';
 export function ScanScreen(props: StackScreenProps<'Scan'>): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { scan, extraction, hasWriteFailed, leaveRequest } =
+  const { scan, extraction, selectedPageIndex, hasWriteFailed, leaveRequest } =
     useRouteScan(props);
   const capture = usePageCapture(scan);
   const { language, isLoading: isLanguageLoading } = useScanLanguage();
@@ -32,13 +33,33 @@ export function ScanScreen(props: StackScreenProps<'Scan'>): ReactNode {
   const canChangeLanguage =
     !isLanguageLoading && extraction?.status !== 'running';
 
+  function startExtraction(tag: string): void {
+    void dispatch(extractText(scan, tag));
+  }
+
   function changeLanguage(tag: string): void {
     setIsLanguageSheetOpen(false);
     dispatch(settingsChanged({ scanLanguage: tag }));
     if (extraction?.status === 'incomplete') {
-      void dispatch(extractText(scan, tag));
+      startExtraction(tag);
     }
   }
+
+  const footer = extraction ? (
+    <ExtractionFooter
+      scan={scan}
+      status={extraction.status}
+      onRetry={() => startExtraction(language)}
+      onChangeLanguage={() => setIsLanguageSheetOpen(true)}
+    />
+  ) : (
+    <ReviewFooter
+      scan={scan}
+      selectedIndex={selectedPageIndex}
+      onCapture={capture.startCapture}
+      onExtract={() => startExtraction(language)}
+    />
+  );
 
   return (
     <Screen
@@ -59,16 +80,7 @@ export function ScanScreen(props: StackScreenProps<'Scan'>): ReactNode {
           }
         />
       }
-      footer={
-        showsPages && (
-          <ScanFooter
-            scan={scan}
-            extraction={extraction}
-            language={language}
-            onChangeLanguage={() => setIsLanguageSheetOpen(true)}
-          />
-        )
-      }
+      footer={showsPages && footer}
     >
       {showsPages && hasWriteFailed && (
         <Notice

@@ -56,7 +56,6 @@ export const scan = {
     moveLater: 'Move later',
     pageMoved: 'Now page {{pageNumber}} of {{pageCount}}',
     reorderHint: 'Hold and drag to reorder',
-    addHint: 'Add more pages, or extract this one',
     addPages: 'Add pages',
     extract: 'Extract text',
   },
@@ -74,7 +73,7 @@ export const scan = {
     retry: 'Retry',
     emptyTitle: 'No text found',
     emptyMessage:
-      'Sayleaf looked for {{language}} text. If it’s in another language, choose that one.',
+      'Sayleaf looked for {{language}} text. Check the language, or use a sharper photo.',
     changeLanguage: 'Try another language',
     continue: 'Continue',
     editPages: 'Edit pages',

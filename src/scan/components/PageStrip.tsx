@@ -102,13 +102,17 @@ const useStyles = createStyleHook(palette => ({
   strip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingEnd: spacing.gutter,
+    gap: spacing.xs,
+    // The thumbnails scroll to the edge of the screen.
+    marginStart: -spacing.gutter,
   },
   scrollView: { flexGrow: 0 },
-  content: { paddingStart: spacing.gutter, paddingVertical: spacing.sm },
+  content: {
+    paddingStart: spacing.gutter,
+    paddingEnd: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   addButton: {
-    width: size.primaryButton,
     height: THUMBNAIL_SIZE.height - spacing.sm,
     borderWidth: 1,
     borderStyle: 'dashed',

@@ -6,18 +6,20 @@ import { CaptureFailureCard } from './CaptureFailureCard';
 import { CaptureProgress } from './CaptureProgress';
 import { ExtractionProgress } from './ExtractionProgress';
 import { IncompleteExtraction } from './IncompleteExtraction';
-import { PageReview } from './PageReview';
 import { ScanOptions } from './ScanOptions';
+import { SelectedPage } from './SelectedPage';
 
 interface ScanContentProps {
   scan: Scan;
   extraction: Extraction | null;
+  selectedPageIndex: number;
   capture: PageCapture;
 }
 
 export function ScanContent({
   scan,
   extraction,
+  selectedPageIndex,
   capture,
 }: ScanContentProps): ReactNode {
   if (scan.pendingCapture) {
@@ -36,13 +38,7 @@ export function ScanContent({
     return <ScanOptions onCapture={capture.startCapture} />;
   }
   if (!extraction) {
-    return (
-      <PageReview
-        scan={scan}
-        initialIndex={capture.firstNewPageIndex}
-        onCapture={capture.startCapture}
-      />
-    );
+    return <SelectedPage scan={scan} index={selectedPageIndex} />;
   }
   return extraction.status === 'running' ? (
     <ExtractionProgress pages={scan.pages} />

@@ -1,50 +1,46 @@
-import ScanText from 'lucide-react-native/icons/scan-text';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../theme';
-import { extractText, finishScan } from '../extractText';
+import { finishScan } from '../extractText';
 import { countPages, type Scan } from '../scan';
 import { extractionCancelled, type Extraction } from '../scanSlice';
 import { useIsPhoneLandscape } from './useIsPhoneLandscape';
 
-interface ScanFooterProps {
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+interface ExtractionFooterProps {
   scan: Scan;
-  extraction: Extraction | null;
-  language: string;
+  status: Extraction['status'];
+  onRetry: () => void;
   onChangeLanguage: () => void;
 }
 
-export function ScanFooter({
+export function ExtractionFooter({
   scan,
-  extraction,
-  language,
+  status,
+  onRetry,
   onChangeLanguage,
-}: ScanFooterProps): ReactNode {
+}: ExtractionFooterProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isLandscape = useIsPhoneLandscape();
+  const [mountTimeMs] = useState(() => performance.now());
 
-  function startExtraction(): void {
-    void dispatch(extractText(scan, language));
-  }
-
-  function cancelExtraction(): void {
+  function returnToReview(): void {
     dispatch(extractionCancelled({ scanId: scan.id }));
   }
 
-  if (!extraction) {
-    return (
-      <Button
-        label={t('scan.review.extract')}
-        icon={ScanText}
-        onPress={startExtraction}
-      />
-    );
+  // Cancel replaces "Extract text", so it receives the second tap of a double tap.
+  function cancelExtraction(): void {
+    if (performance.now() - mountTimeMs > DOUBLE_TAP_INTERVAL_MS) {
+      returnToReview();
+    }
   }
-  if (extraction.status === 'running') {
+
+  if (status === 'running') {
     return (
       <Button
         label={t('common.cancel')}
@@ -53,22 +49,23 @@ export function ScanFooter({
       />
     );
   }
-  const hasFailedPages = countPages(scan, 'failed') > 0;
+  const mainAction =
+    countPages(scan, 'failed') > 0
+      ? { label: t('scan.incomplete.retry'), onPress: onRetry }
+      : {
+          label: t('scan.incomplete.changeLanguage'),
+          onPress: onChangeLanguage,
+        };
   return (
     <View style={styles.buttons}>
       <Button
-        label={t(
-          hasFailedPages
-            ? 'scan.incomplete.retry'
-            : 'scan.incomplete.changeLanguage',
-        )}
-        onPress={hasFailedPages ? startExtraction : onChangeLanguage}
+        {...mainAction}
         style={isLandscape ? styles.button : styles.fullWidthButton}
       />
       <Button
         label={t('scan.incomplete.editPages')}
         tone="neutral"
-        onPress={cancelExtraction}
+        onPress={returnToReview}
         style={styles.button}
       />
       <Button

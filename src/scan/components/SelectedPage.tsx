@@ -1,0 +1,60 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { useServices } from '../../services/ServicesContext';
+import { useAppDispatch } from '../../store/hooks';
+import { createStyleHook, fixedColors, radius, spacing } from '../../theme';
+import { deletePage } from '../editScan';
+import { getImageUri } from '../pageImages';
+import type { Scan } from '../scan';
+import { PagePreview } from './PagePreview';
+
+interface SelectedPageProps {
+  scan: Scan;
+  index: number;
+}
+
+export function SelectedPage({ scan, index }: SelectedPageProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { fileSystem } = useServices();
+  const page = scan.pages[index];
+  const pageNumber = index + 1;
+  return (
+    page && (
+      <View style={styles.card}>
+        <PagePreview
+          key={page.id}
+          imageUri={getImageUri(fileSystem, page)}
+          pageNumber={pageNumber}
+        />
+        <IconButton
+          icon={Trash}
+          color="error"
+          label={t('scan.review.deletePage', { pageNumber })}
+          onPress={() => dispatch(deletePage(scan.id, page, index))}
+          style={styles.deleteButton}
+        />
+      </View>
+    )
+  );
+}
+
+const useStyles = createStyleHook(palette => ({
+  card: {
+    flex: 1,
+    marginHorizontal: spacing.gutter,
+    borderRadius: radius.largeCard,
+    backgroundColor: palette.surfaceContainer,
+  },
+  deleteButton: {
+    position: 'absolute',
+    top: spacing.md,
+    right: spacing.md,
+    backgroundColor: palette.surface,
+    boxShadow: `0 1px 4px ${fixedColors.shadow}`,
+  },
+}));
