@@ -4,7 +4,7 @@ import {
   getImageDirectory,
   getScansDirectory,
 } from './pageImages';
-import { listStoredScanIds } from './scanRecords';
+import { hasScanRecord } from './scanRecords';
 import { selectScan, selectScans } from './scanSlice';
 
 /** The next launch repeats a cleanup that failed. */
@@ -30,7 +30,7 @@ function removeUnreferencedImagesOfScan(
     const directory = getImageDirectory(fileSystem, scanId);
     const fileNames = await fileSystem.listDirectory(directory);
     const scan = selectScan(getState(), scanId);
-    if (!scan && !listStoredScanIds(draftRecords).includes(scanId)) {
+    if (!scan && !hasScanRecord(draftRecords, scanId)) {
       await fileSystem.removePath(directory);
     } else if (scan && !scan.pendingCapture) {
       const referencedNames = scan.pages.map(page =>

@@ -7,11 +7,9 @@ export function getScanKey(scanId: string): string {
   return SCAN_KEY_PREFIX + scanId;
 }
 
-/** Includes the records that fail validation. */
-export function listStoredScanIds(records: RecordStore): string[] {
-  return records
-    .listKeys(SCAN_KEY_PREFIX)
-    .map(key => key.slice(SCAN_KEY_PREFIX.length));
+/** Also true for an unreadable record, and for its archived copy under a prefixed key. */
+export function hasScanRecord(records: RecordStore, scanId: string): boolean {
+  return records.listKeys('').some(key => key.includes(getScanKey(scanId)));
 }
 
 /** Skips records that fail validation; `records` keeps and reports them. */
