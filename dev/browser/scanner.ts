@@ -2,20 +2,9 @@ import type { Permissions } from '../../src/services/permissions/types';
 import type { Scanner } from '../../src/services/scanner/types';
 import type { FakeFileSystem } from '../../test/fileSystem.fake';
 import { createFakeScanner } from '../../test/scanner.fake';
+import { chooseFiles } from './chooseFiles';
 import { getPreviewOption } from './previewOptions';
 import { drawSamplePage, SAMPLE_PAGE_COUNT } from './samplePages';
-
-function chooseImageFiles(): Promise<File[]> {
-  const input = document.createElement('input');
-  Object.assign(input, { type: 'file', accept: 'image/*', multiple: true });
-  return new Promise(resolve => {
-    input.addEventListener('change', () =>
-      resolve(Array.from(input.files ?? [])),
-    );
-    input.addEventListener('cancel', () => resolve([]));
-    input.click();
-  });
-}
 
 /**
  * Imports real files; the camera options return sample pages. The preview
@@ -46,7 +35,9 @@ export function createBrowserScanner(
       return scanner.takePhoto();
     },
     async importPhotos(maxImageCount) {
-      await setNextImages(await chooseImageFiles());
+      await setNextImages(
+        await chooseFiles({ accept: 'image/*', multiple: true }),
+      );
       return scanner.importPhotos(maxImageCount);
     },
     listTemporaryImages: scanner.listTemporaryImages,
