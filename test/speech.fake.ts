@@ -1,3 +1,4 @@
+import { isRunEnd } from '../src/recording/recording';
 import type {
   Speech,
   SpeechEvent,
@@ -19,8 +20,6 @@ export interface FakeSpeech extends Speech {
   emitLevel(level: number): void;
 }
 
-const RUN_END_TYPES = ['segmentEnd', 'interruption', 'error'];
-
 export function createFakeSpeech(): FakeSpeech {
   const levelListeners = new Set<(level: number) => void>();
   let runListener: SpeechListener | null = null;
@@ -28,7 +27,7 @@ export function createFakeSpeech(): FakeSpeech {
   function emitEvent(event: SpeechEvent | null) {
     const listener = runListener;
     if (event && listener) {
-      runListener = RUN_END_TYPES.includes(event.type) ? null : listener;
+      runListener = isRunEnd(event) ? null : listener;
       listener(event);
     }
   }

@@ -40,7 +40,10 @@ export interface Speech {
   getLanguages(): Promise<SpeechLanguage[]>;
   /** Resolves to `scheduled` if the system finishes the download later. */
   downloadLanguage(tag: string): Promise<'installed' | 'scheduled'>;
-  /** The previous run must have ended. Fails unless `languageTag` is installed on the device. */
+  /**
+   * The previous run must have ended. Fails unless `languageTag` is installed
+   * on the device. `listener` is never called before this function returns.
+   */
   startRun(languageTag: string, listener: SpeechListener): SpeechRun;
   /** `level` is the input volume from 0 to 1. Returns the function that removes `listener`. */
   addLevelListener(listener: (level: number) => void): () => void;
