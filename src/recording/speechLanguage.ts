@@ -24,7 +24,7 @@ function isMainRegion(tag: string): boolean {
 }
 
 /** Matches the region of `tag` if possible, otherwise the language's main region. */
-export function findSpeechLanguage(
+function findSpeechLanguage(
   tag: string,
   languages: SpeechLanguage[],
 ): SpeechLanguage | undefined {
@@ -71,4 +71,26 @@ export function groupLanguageTags(
     installed: installedTags.filter(tag => !recentTags.includes(tag)),
     downloadable: listTags('downloadable'),
   };
+}
+
+export interface LanguageChoice {
+  tag: string;
+  availability: SpeechLanguage['availability'] | 'unsupported';
+}
+
+/** An unsupported `chosenTag` is not replaced, so nothing is transcribed in an unexpected language. */
+export function resolveLanguageChoice(
+  chosenTag: string | null,
+  deviceTags: string[],
+  languages: SpeechLanguage[],
+): LanguageChoice {
+  const match = chosenTag
+    ? findSpeechLanguage(chosenTag, languages)
+    : findDeviceLanguage(deviceTags, languages);
+  return (
+    match ?? {
+      tag: chosenTag ?? deviceTags[0] ?? 'und',
+      availability: 'unsupported',
+    }
+  );
 }

@@ -18,7 +18,7 @@ interface LanguageDownload {
 
 /** Calls `onInstalled` when the language requested last is installed. */
 export function useLanguageDownload(
-  onInstalled: (tag: string) => void,
+  onInstalled?: (tag: string) => void,
 ): LanguageDownload {
   const { t } = useTranslation();
   const [download, { originalArgs: tag, data, isLoading, isError }] =
@@ -32,7 +32,9 @@ export function useLanguageDownload(
     language => language.tag === tag && language.availability === 'installed',
   )?.tag;
 
-  const reportInstalled = useEffectEvent(onInstalled);
+  const reportInstalled = useEffectEvent((languageTag: string) =>
+    onInstalled?.(languageTag),
+  );
   useEffect(() => {
     if (installedTag) {
       reportInstalled(installedTag);

@@ -8,13 +8,15 @@ export const recording = {
   jumpToLatest: 'Jump to latest',
   emptyTranscript: 'Your words will appear here.',
   status: {
-    ready: 'Audio never leaves this phone',
-    freeLimit: 'Free recordings stop at {{limit}}',
+    idle: 'Audio never leaves this phone',
     starting: 'Starting the microphone…',
     listening: 'Listening on this phone',
-    listeningWithLimit: 'Listening on this phone · stops at {{limit}}',
     paused: 'Paused',
     stopping: 'Finishing…',
+  },
+  freeStatus: {
+    idle: 'Free recordings stop at {{limit}}',
+    listening: 'Listening on this phone · stops at {{limit}}',
   },
   ready: {
     title: 'Ready when you are',
@@ -63,6 +65,7 @@ export const recording = {
   leave: {
     title: 'Stop recording?',
     message: 'The text so far is kept as a draft.',
+    emptyMessage: 'No words have been heard yet.',
     confirm: 'Stop and leave',
     cancel: 'Keep recording',
   },

@@ -1,0 +1,93 @@
+import Mic from 'lucide-react-native/icons/mic';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { radius, size, spacing } from '../../theme';
+import {
+  recordingPaused,
+  recordingResumed,
+  recordingStopped,
+  selectRecordingStatus,
+} from '../recordingSlice';
+import { ControlButton } from './ControlButton';
+import { LevelMeter } from './LevelMeter';
+import { RecordingTimer } from './RecordingTimer';
+
+function PauseButton(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const status = useAppSelector(selectRecordingStatus);
+  const isPaused = status === 'paused';
+  return (
+    <ControlButton
+      label={t(isPaused ? 'recording.resume' : 'recording.pause')}
+      diameter={size.primaryButton}
+      background={isPaused ? 'primaryContainer' : 'surfaceContainer'}
+      disabled={status === 'stopping'}
+      onPress={() =>
+        dispatch(isPaused ? recordingResumed() : recordingPaused('user'))
+      }
+    >
+      <Icon
+        source={isPaused ? Play : Pause}
+        color={isPaused ? 'onPrimaryContainer' : 'onSurface'}
+        size={22}
+        isFilled
+      />
+    </ControlButton>
+  );
+}
+
+export function RecordingControls({
+  onStart,
+}: {
+  onStart: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { width, height } = useWindowDimensions();
+  const status = useAppSelector(selectRecordingStatus);
+  const isIdle = status === 'idle';
+  const isLandscape = width > height;
+  return (
+    <View style={[styles.container, isLandscape && styles.landscape]}>
+      {!isIdle && status !== 'paused' && <LevelMeter />}
+      <RecordingTimer />
+      <View style={styles.buttons}>
+        <View style={styles.sideSlot}>{!isIdle && <PauseButton />}</View>
+        <ControlButton
+          label={t(isIdle ? 'recording.start' : 'recording.stop')}
+          diameter={size.recordButton}
+          cornerRadius={isIdle ? undefined : radius.largeCard}
+          background={isIdle ? 'primary' : 'error'}
+          disabled={status === 'stopping'}
+          onPress={isIdle ? onStart : () => dispatch(recordingStopped('user'))}
+        >
+          <Icon
+            source={isIdle ? Mic : Square}
+            color={isIdle ? 'onPrimary' : 'onError'}
+            size={32}
+            isFilled={!isIdle}
+          />
+        </ControlButton>
+        {!isLandscape && <View style={styles.sideSlot} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    rowGap: spacing.xs,
+    columnGap: spacing.lg,
+  },
+  landscape: { flexDirection: 'row', justifyContent: 'flex-end' },
+  buttons: { flexDirection: 'row', gap: spacing.lg, marginTop: spacing.xs },
+  sideSlot: { width: size.recordButton },
+});
