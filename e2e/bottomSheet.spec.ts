@@ -1,0 +1,21 @@
+import { expect, openPreview, pressButton, test } from './preview';
+
+test.beforeEach(async ({ page }) => {
+  await openPreview(page, '/?draft=sample');
+  await pressButton(page, /^Unsaved recording/);
+  await pressButton(page, 'Add');
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a tap on the scrim closes a sheet', async ({ page }) => {
+  await page.mouse.click(195, 200);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('dragging the handle down closes a sheet', async ({ page }) => {
+  await page.getByTestId('sheet-handle').hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 840, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
