@@ -3,6 +3,8 @@ import type {
   BillingErrorCode,
   StoreEntitlement,
 } from '../../src/services/billing/types';
+import { createKeyValueStorageAdapter } from '../../src/services/keyValueStorage/keyValueStorageAdapter';
+import { createRecordStore } from '../../src/store/recordStore';
 import { createFakeBilling } from '../billing.fake';
 import { getPreviewOption } from './previewOptions';
 
@@ -14,6 +16,15 @@ const PURCHASE_ERROR_CODES = new Map<string | null, BillingErrorCode>([
 
 function waitForever(): Promise<never> {
   return new Promise(() => {});
+}
+
+/** Caches `entitlement` as a plan whose grace period has ended. */
+function writeStaleCache(entitlement: StoreEntitlement): void {
+  const pastDate = new Date(0).toISOString();
+  createRecordStore(createKeyValueStorageAdapter('settings')).writeRecord(
+    'entitlement',
+    { ...entitlement, expiresAt: pastDate, lastCheckedAt: pastDate },
+  );
 }
 
 /** Preview options: `entitlement`, `store` and `purchase`. */
@@ -28,6 +39,10 @@ export function createBrowserBilling(): Billing {
   billing.isUnavailable =
     storeOption === 'unavailable' || getPreviewOption('network') === 'offline';
   billing.purchaseErrorCode = PURCHASE_ERROR_CODES.get(purchaseOption) ?? null;
+  if (status === 'stale') {
+    billing.setEntitlement('active');
+    writeStaleCache(billing.entitlement);
+  }
 
   // A purchase lasts as long as the tab keeps the same `entitlement` option.
   const storageKey = `previewPurchase/${status}`;

@@ -1,0 +1,91 @@
+import type { Page } from '@playwright/test';
+import { captureScreen, openPreview, pressButton, test } from '../preview';
+
+async function openPaywall(page: Page, options = '') {
+  await openPreview(page, `/settings?${options}`);
+  await pressButton(page, 'Get Pro');
+}
+
+for (const [name, options, expectedText] of [
+  ['paywall', '', 'Best value'],
+  ['paywall-loading', 'store=unresponsive', 'Loading prices'],
+  ['paywall-unavailable', 'store=unavailable', 'The store is unavailable'],
+] as const) {
+  test(name, async ({ page }) => {
+    await openPaywall(page, options);
+    await page.getByText(expectedText).waitFor();
+    await captureScreen(page, name);
+  });
+}
+
+for (const [name, purchase, expectedText] of [
+  ['paywall-purchasing', 'unresponsive', 'Waiting for the store'],
+  ['paywall-pending', 'pending', 'waiting for approval'],
+  ['paywall-cancelled', 'cancelled', 'Purchase cancelled'],
+  ['paywall-failed', 'failed', 'did not go through'],
+] as const) {
+  test(name, async ({ page }) => {
+    await openPaywall(page, `purchase=${purchase}`);
+    await pressButton(page, /^Subscribe for /);
+    await page.getByText(expectedText).waitFor();
+    await captureScreen(page, name);
+  });
+}
+
+test('paywall-nothing-to-restore', async ({ page }) => {
+  await openPaywall(page);
+  await pressButton(page, 'Restore');
+  await page.getByText('Nothing to restore').waitFor();
+  await captureScreen(page, 'paywall-nothing-to-restore');
+});
+
+test('paywall-verifying', async ({ page }) => {
+  await openPreview(page, '/?entitlement=stale&store=unresponsive');
+  await pressButton(page, /^Record/);
+  await page.getByText('Checking your subscription').waitFor();
+  await captureScreen(page, 'paywall-verifying');
+});
+
+for (const [name, options, expectedText] of [
+  ['settings', 'entitlement=active', 'Yearly plan'],
+  ['settings-free', 'entitlement=none', 'Free plan'],
+  ['settings-lapsed', 'entitlement=expired', 'Subscription ended'],
+  ['settings-verifying', 'entitlement=stale&store=unresponsive', 'Checking'],
+  ['settings-unverified', 'entitlement=stale&store=unavailable', 'Go online'],
+] as const) {
+  test(name, async ({ page }) => {
+    await openPreview(page, `/settings?${options}`);
+    await page.getByText(expectedText).waitFor();
+    await captureScreen(page, name);
+  });
+}
+
+test('settings-restoring', async ({ page }) => {
+  await openPreview(page, '/settings?store=unresponsive');
+  await pressButton(page, 'Restore purchases');
+  await captureScreen(page, 'settings-restoring');
+});
+
+test('settings-nothing-to-restore', async ({ page }) => {
+  await openPreview(page, '/settings');
+  await pressButton(page, 'Restore purchases');
+  await captureScreen(page, 'settings-nothing-to-restore');
+});
+
+test('settings-language', async ({ page }) => {
+  await openPreview(page, '/settings?entitlement=active');
+  await pressButton(page, /^Transcription language/);
+  await page.getByRole('radio', { name: /Phone language/ }).waitFor();
+  await captureScreen(page, 'settings-language');
+});
+
+test('privacy', async ({ page }) => {
+  await openPreview(page, '/settings');
+  await pressButton(page, 'What leaves this phone');
+  await captureScreen(page, 'privacy');
+  await page.getByRole('switch').click();
+  await page
+    .getByRole('link', { name: 'Read the privacy policy' })
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'privacy-analytics-off');
+});

@@ -1,0 +1,22 @@
+import { expect, openPreview, pressButton, test } from './preview';
+
+test('a purchase survives a reload of the preview', async ({ page }) => {
+  await openPreview(page, '/settings');
+  await pressButton(page, 'Get Pro');
+  await page.getByRole('radio', { name: /^Monthly/ }).click();
+  await pressButton(page, 'Subscribe for $6.99 a month');
+  await expect(page.getByText('Monthly plan · Active')).toBeVisible();
+
+  await page.reload();
+  await pressButton(page, 'Restore purchases');
+  await expect(page.getByText('Sayleaf Pro is active.')).toBeVisible();
+  await expect(page.getByText('Monthly plan · Active')).toBeVisible();
+});
+
+test('every plan is visible without scrolling', async ({ page }) => {
+  await openPreview(page, '/settings');
+  await pressButton(page, 'Get Pro');
+  await expect(page.getByRole('radio', { name: /^Weekly/ })).toBeInViewport({
+    ratio: 1,
+  });
+});
