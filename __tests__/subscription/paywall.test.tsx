@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeProduct, SLOW_CALL_DELAY_MS } from '../../dev/billing.fake';
+import { PRODUCTS_TIMEOUT_MS } from '../../src/subscription/plansApi';
 import { queryPaywall, renderPaywall } from '../../test/paywallSteps';
 import {
   advanceTime,
@@ -54,6 +55,12 @@ test('Retry loads the prices once the store is available', async () => {
   billing.isUnavailable = false;
   await pressButton('Retry');
   expect(screen.getAllByRole('radio')).toHaveLength(3);
+});
+
+test('a store that never answers is reported as unavailable', async () => {
+  await renderPaywall({ getProducts: () => new Promise(() => {}) });
+  await advanceTime(PRODUCTS_TIMEOUT_MS);
+  expect(screen.getByText('The store is unavailable')).toBeOnTheScreen();
 });
 
 test('Terms and Privacy open the configured addresses', async () => {

@@ -33,7 +33,7 @@ export function SettingsScreen(): ReactNode {
     >
       <ScrollView contentContainerStyle={styles.content}>
         <SubscriptionCard />
-        <Card style={styles.purchases}>
+        <Card style={[styles.rows, styles.purchases]}>
           <RestorePurchasesRow />
           {/* A plan that lapsed after a failed payment is resumed in the store. */}
           {status === 'lapsed' && (
@@ -45,7 +45,7 @@ export function SettingsScreen(): ReactNode {
           )}
         </Card>
         <SectionHeading>{t('settings.notesHeading')}</SectionHeading>
-        <Card>
+        <Card style={styles.rows}>
           <TranscriptionLanguageRow />
           <ListRow
             icon={Archive}
@@ -55,7 +55,7 @@ export function SettingsScreen(): ReactNode {
           />
         </Card>
         <SectionHeading>{t('settings.privacyHeading')}</SectionHeading>
-        <Card>
+        <Card style={styles.rows}>
           <AnalyticsRow />
           <ListRow
             icon={ShieldCheck}
@@ -79,6 +79,7 @@ export function SettingsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter },
+  rows: { paddingVertical: spacing.xs },
   purchases: { marginTop: spacing.sm },
   version: { paddingVertical: spacing.xl },
 });

@@ -42,7 +42,6 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
     topics: [
       { name: 'translation', icon: Languages },
       { name: 'sharing', icon: Share2 },
-      { name: 'purchases', icon: CreditCard },
     ],
   },
   {
@@ -52,6 +51,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
       { name: 'iosBackup', icon: Cloud, platform: 'ios' },
       { name: 'androidTransfer', icon: Smartphone, platform: 'android' },
       { name: 'androidScanner', icon: ScanText, platform: 'android' },
+      { name: 'purchases', icon: CreditCard },
       { name: 'analytics', icon: ChartColumn },
     ],
   },

@@ -20,8 +20,7 @@ export const settings = {
   linkFailed: 'No app could open {{url}}',
   privacy: {
     title: 'What leaves this phone',
-    summary:
-      'Sayleaf has no account and no cloud of its own. Here is where your data goes.',
+    summary: 'Sayleaf has no account and keeps no copy of your library online.',
     policy: 'Read the privacy policy',
     sections: {
       local: 'Stays on this phone',
@@ -43,11 +42,11 @@ export const settings = {
       },
       translation: {
         title: 'Translation',
-        body: 'The only feature that sends what a note says. When you confirm with Translate, the note’s text and the two languages go to the translation server.',
+        body: 'The only feature that sends a note to a server. Its text and the two languages go to the translation server, and only after you confirm with Translate.',
       },
       sharing: {
         title: 'Share, export and backup files',
-        body: 'They go only to the app or place that you pick.',
+        body: 'They go only to the app or place that you choose in the share sheet.',
       },
       purchases: {
         title: 'Purchases',
@@ -55,7 +54,7 @@ export const settings = {
       },
       analytics: {
         title: 'Anonymous usage',
-        body: 'Which features are used, numbers such as a recording’s length, whether you have Pro, the app version and iOS or Android. Never note text, titles, folder names or searches, and no identifier for you or this phone. Turning it off discards anything not sent yet.',
+        body: 'Which features are used, numbers such as a recording’s length, whether you have Pro, the app version and iOS or Android.\n\nNever note text, titles, folder names or searches, and no identifier for you or this phone. Turning it off discards anything not sent yet.',
       },
       iosBackup: {
         title: 'Your iPhone backup',
@@ -63,7 +62,7 @@ export const settings = {
       },
       androidTransfer: {
         title: 'Moving to a new phone',
-        body: 'Android’s cloud backup is off for Sayleaf. Notes and drafts come along in a direct phone-to-phone transfer. Page images do not.',
+        body: 'Android’s cloud backup is off for Sayleaf. A direct phone-to-phone transfer includes your notes and drafts, but not page images.',
       },
       androidScanner: {
         title: 'The document scanner',

@@ -44,7 +44,7 @@ export const subscription = {
   loadingPrices: 'Loading prices…',
   purchasing: 'Waiting for the store…',
   renewalTerms:
-    'Renews automatically until you cancel in {{store}}. Sayleaf also works without Pro, with limits.',
+    'Renews automatically until you cancel in {{store}}.\nSayleaf also works without Pro, with limits.',
   terms: 'Terms',
   privacy: 'Privacy',
   storeUnavailable: {

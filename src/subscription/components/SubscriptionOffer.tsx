@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -22,8 +23,9 @@ import { PlanPicker } from './PlanPicker';
 import { RenewalTerms } from './RenewalTerms';
 import { SubscribeButton } from './SubscribeButton';
 
-/** Below this window height the offer scrolls, so the prices precede the benefits. */
-const MIN_FULL_LAYOUT_HEIGHT = 800;
+/** Below this height the offer scrolls, so the prices precede the benefits. */
+const MIN_FULL_LAYOUT_HEIGHT = 680;
+const MIN_HEIGHT_WITH_LOGO = 750;
 
 export function SubscriptionOffer({
   action,
@@ -33,11 +35,14 @@ export function SubscriptionOffer({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const operation = useAppSelector(selectBillingOperation);
   const { data: plans = [], isFetching, refetch } = useGetPlansQuery();
   const [selectedProductId, setSelectedProductId] = useState<string>();
   const [outcome, setOutcome] = useState<BillingOutcome | null>(null);
-  const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
+  const availableHeight = (height - insets.top - insets.bottom) / fontScale;
+  const hasLogo = availableHeight >= MIN_HEIGHT_WITH_LOGO && !outcome;
+  const isCompact = availableHeight < MIN_FULL_LAYOUT_HEIGHT;
   const selectedPlan =
     plans.find(plan => plan.productId === selectedProductId) ?? plans[0];
 
@@ -77,7 +82,7 @@ export function SubscriptionOffer({
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
       >
-        <PaywallHeading action={action} hasLogo={!isCompact && !outcome} />
+        <PaywallHeading action={action} hasLogo={hasLogo} />
         {!isCompact && <BenefitList />}
         <PlanPicker
           plans={plans}
