@@ -14,6 +14,9 @@ import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** Extends a compact button to a full touch target. */
+const HIT_SLOP = spacing.xs;
+
 interface ButtonProps extends TouchableProps {
   label: string;
   icon?: IconSource;
@@ -43,6 +46,7 @@ export function Button({
     <Touchable
       accessibilityLabel={label}
       aria-busy={isBusy}
+      hitSlop={HIT_SLOP}
       disabled={disabled || isBusy}
       style={[
         styles.button,
@@ -82,7 +86,14 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.full,
   },
-  compact: { minHeight: size.touchTarget, paddingHorizontal: spacing.lg },
-  textButton: { minWidth: size.touchTarget, paddingHorizontal: spacing.md },
+  compact: {
+    minHeight: size.touchTarget - 2 * HIT_SLOP,
+    paddingHorizontal: spacing.lg,
+  },
+  textButton: {
+    minWidth: size.touchTarget,
+    minHeight: size.touchTarget,
+    paddingHorizontal: spacing.md,
+  },
   label: { flexShrink: 1 },
 });

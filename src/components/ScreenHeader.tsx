@@ -66,5 +66,10 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   tabTitle: { paddingStart: spacing.lg },
-  button: { maxWidth: '50%', marginEnd: spacing.md },
+  button: {
+    maxWidth: '50%',
+    minHeight: size.touchTarget,
+    justifyContent: 'center',
+    marginEnd: spacing.md,
+  },
 });

@@ -72,19 +72,16 @@ export function CaptureTile({ kind, isCompact }: CaptureTileProps): ReactNode {
           <Text
             variant={isCompact ? 'largeTitle' : 'headline'}
             color={foreground}
-            style={isCompact && styles.compactTitle}
           >
             {title}
           </Text>
-          {quotaLabel !== undefined && (
+          {!isCompact && quotaLabel !== undefined && (
             <Badge label={quotaLabel} tone="surface" />
           )}
         </View>
-        {!(isCompact && quotaLabel) && (
-          <Text variant={isCompact ? 'secondary' : 'body'} color={foreground}>
-            {description}
-          </Text>
-        )}
+        <Text variant={isCompact ? 'secondary' : 'body'} color={foreground}>
+          {isCompact ? (quotaLabel ?? description) : description}
+        </Text>
       </View>
     </Touchable>
   );
@@ -99,7 +96,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.largeCard,
   },
   compactTile: { flexBasis: 0, minHeight: 188 },
-  compactTitle: { width: '100%' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -32,7 +32,7 @@ export function HomeScreen(): ReactNode {
   const { data: noteCounts } = useCountNotesQuery();
   // Until the count loads, assume the likely layout so that the tiles do not move.
   const hasNotes = noteCounts ? noteCounts.activeCount > 0 : isPro;
-  const isCompact = hasUnsavedWork || hasNotes;
+  const isCompact = hasNotes || unsavedCount > 1;
 
   return (
     <Screen
@@ -56,11 +56,12 @@ export function HomeScreen(): ReactNode {
     >
       <ScrollView contentContainerStyle={styles.content}>
         <DamagedDraftNotice />
+        {!isCompact && <UnsavedWork />}
         <View style={isCompact ? styles.tileRow : styles.tileColumn}>
           <CaptureTile kind="record" isCompact={isCompact} />
           <CaptureTile kind="scan" isCompact={isCompact} />
         </View>
-        <UnsavedWork />
+        {isCompact && <UnsavedWork />}
         {hasNotes && <LapsedNotice />}
         <RecentNotes />
         {!hasNotes && (

@@ -2,7 +2,6 @@ import Mic from 'lucide-react-native/icons/mic';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge';
 import { BottomSheet } from '../../components/BottomSheet';
 import { ListRow } from '../../components/ListRow';
 import { useAppDispatch } from '../../store/hooks';
@@ -27,9 +26,8 @@ export function AddSheet({ draftId, onClose }: AddSheetProps): ReactNode {
           key={kind}
           icon={ICONS[kind]}
           title={t(`editor.add.${kind}`)}
-          subtitle={t(`editor.add.${kind}Description`)}
-          accessibilityHint={quotaLabels?.[kind]}
-          trailing={quotaLabels && <Badge label={quotaLabels[kind]} />}
+          subtitle={quotaLabels?.[kind] ?? t(`editor.add.${kind}Description`)}
+          hasChevron
           onPress={() => {
             onClose();
             void dispatch(openCapture(kind, draftId));
