@@ -24,10 +24,9 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isPro = useAppSelector(selectIsPro);
-  const hasUnsavedWork = useAppSelector(
+  const unsavedCount = useAppSelector(
     state =>
-      selectUnsavedDrafts(state).length + selectUnfinishedScans(state).length >
-      0,
+      selectUnsavedDrafts(state).length + selectUnfinishedScans(state).length,
   );
   const { data: noteCounts } = useCountNotesQuery();
   // Until the count loads, assume the likely layout so that the tiles do not move.
