@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { appBackgrounded, appForegrounded } from '../store/lifecycleSlice';
 import type { StartListening } from '../store/types';
+import { AUTOSAVE_INTERVAL_MS } from './draft';
 import { getDraftKey } from './draftRecords';
 import {
   captureAppended,
@@ -23,24 +23,26 @@ const requiresWrite = isAnyOf(
 export function addDraftListeners(startListening: StartListening): void {
   startListening({
     matcher: requiresWrite,
-    effect({ payload: { draftId } }, { dispatch, getState, extra }) {
+    async effect(
+      { payload: { draftId } },
+      { delay, dispatch, getState, extra },
+    ) {
       const entry = selectDraftEntry(getState(), draftId);
-      if (entry) {
-        const isWritten = extra.draftRecords.writeRecord(
-          getDraftKey(draftId),
-          entry.draft,
-        );
-        dispatch(draftWriteFinished({ draftId, isWritten }));
+      if (!entry) {
+        return;
       }
-    },
-  });
-  startListening({
-    matcher: isAnyOf(appForegrounded, appBackgrounded),
-    effect(_action, { dispatch, getState }) {
-      for (const { draft, status } of Object.values(getState().drafts)) {
-        if (status === 'writeFailed') {
-          dispatch(draftWriteRequested({ draftId: draft.id }));
-        }
+      const isWritten = extra.draftRecords.writeRecord(
+        getDraftKey(draftId),
+        entry.draft,
+      );
+      dispatch(draftWriteFinished({ draftId, isWritten }));
+      // Only the first of consecutive failures starts a retry loop.
+      while (
+        entry.status !== 'writeFailed' &&
+        selectDraftEntry(getState(), draftId)?.status === 'writeFailed'
+      ) {
+        await delay(AUTOSAVE_INTERVAL_MS);
+        dispatch(draftWriteRequested({ draftId }));
       }
     },
   });

@@ -13,7 +13,7 @@ export interface RecordStore {
   ): Value | undefined;
   /** Returns false if the storage rejected the write. */
   writeRecord(key: string, value: unknown): boolean;
-  /** Removes `keys` in order. Returns false if the storage rejected a removal. */
+  /** Returns false if the storage rejected a removal. The next call repeats it first, so removals never change order. */
   removeRecords(keys: string[]): boolean;
   listKeys(prefix: string): string[];
   /** Lists the records that failed validation in `readRecord`. */
@@ -33,6 +33,7 @@ function tryOperation(operation: () => void): boolean {
 
 export function createRecordStore(storage: KeyValueStorage): RecordStore {
   const unreadableJsonByKey = new Map<string, string>();
+  const keysToRemove = new Set<string>();
 
   function preserveUnreadableRecord(key: string): void {
     const json = unreadableJsonByKey.get(key);
@@ -61,13 +62,19 @@ export function createRecordStore(storage: KeyValueStorage): RecordStore {
     },
     writeRecord: (key, value) =>
       tryOperation(() => {
+        keysToRemove.delete(key);
         preserveUnreadableRecord(key);
         storage.setString(
           key,
           JSON.stringify({ version: RECORD_VERSION, value }),
         );
       }),
-    removeRecords: keys => tryOperation(() => storage.removeKeys(keys)),
+    removeRecords: keys =>
+      tryOperation(() => {
+        keys.forEach(key => keysToRemove.add(key));
+        storage.removeKeys([...keysToRemove]);
+        keysToRemove.clear();
+      }),
     listKeys: prefix =>
       storage.getAllKeys().filter(key => key.startsWith(prefix)),
     listUnreadableKeys: () => [...unreadableJsonByKey.keys()],

@@ -4,12 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useAppDispatch } from '../../store/hooks';
-import {
-  draftBodyReplaced,
-  draftWriteRequested,
-  type DraftEntry,
-} from '../draftsSlice';
-import type { Autosave } from '../useAutosave';
+import { draftBodyReplaced, type DraftEntry } from '../draftsSlice';
+import type { Autosave } from '../autosave';
 
 interface DraftNoticesProps {
   entry: DraftEntry;
@@ -36,10 +32,6 @@ export function DraftNotices({
           icon={TriangleAlert}
           tone="error"
           message={t('editor.autosaveFailed')}
-          button={{
-            label: t('common.tryAgain'),
-            onPress: () => dispatch(draftWriteRequested({ draftId })),
-          }}
         />
       )}
       {replacedBody !== null && (

@@ -5,7 +5,7 @@ import { Dialog } from '../../components/Dialog';
 import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
 import { useAppDispatch } from '../../store/hooks';
 import { draftRemoved, type DraftEntry } from '../draftsSlice';
-import type { Autosave } from '../useAutosave';
+import type { Autosave } from '../autosave';
 
 interface LeaveConfirmationProps {
   entry: DraftEntry;
