@@ -90,7 +90,12 @@ export function ScanScreen(props: StackScreenProps<'Scan'>): ReactNode {
           style={styles.notice}
         />
       )}
-      <ScanContent scan={scan} extraction={extraction} capture={capture} />
+      <ScanContent
+        scan={scan}
+        extraction={extraction}
+        selectedPageIndex={selectedPageIndex}
+        capture={capture}
+      />
       {isLanguageSheetOpen && (
         <ScanLanguageSheet
           selectedTag={language}
