@@ -1,7 +1,34 @@
-import { pressButton } from './renderApp';
+import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import { pressButton, renderApp } from './renderApp';
 import type { TestServices } from './testServices';
 
 type CaptureOption = 'Scan document' | 'Take a photo' | 'Import photos';
+
+// The thumbnail strip scrolls during a drag, which needs a native view tag.
+beforeEach(() => {
+  jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
+});
+
+/** Launches the app and opens Scan from Home. */
+export async function renderScan(
+  options: Parameters<typeof renderApp>[0] = { entitlement: 'active' },
+) {
+  const services = await renderApp(options);
+  await pressButton('Scan');
+  return services;
+}
+
+export const queryHeading = (name: string) =>
+  screen.queryByRole('heading', { name });
+
+/** The content of every file on the device, in any directory. */
+export const listFileContents = (services: TestServices) => [
+  ...services.fileSystem.files.values(),
+];
+
+export const createPageTexts = (pageCount: number) =>
+  Array.from({ length: pageCount }, (_value, index) => `Text ${index + 1}`);
 
 /** Presses a capture option, which returns one image for each of `pageTexts`. */
 export async function capturePages(
