@@ -37,3 +37,10 @@ test('turning analytics off discards the queued events', async () => {
   await setForeground(services, false);
   expect(postMock).not.toHaveBeenCalled();
 });
+
+test('a damaged settings record turns analytics off', async () => {
+  const services = createTestServices();
+  services.settingsStorage.setString('settings', '{"version":1,"val');
+  await renderApp({ services });
+  expect(services.analytics.events).toEqual([]);
+});
