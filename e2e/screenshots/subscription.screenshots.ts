@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { BANNER_HEIGHT } from '../../dev/browser/frameSize';
 import { captureScreen, openPreview, pressButton, test } from '../preview';
 
 async function openPaywall(page: Page, options = '') {
@@ -37,6 +38,21 @@ test('paywall-nothing-to-restore', async ({ page }) => {
   await pressButton(page, 'Restore');
   await page.getByText('Nothing to restore').waitFor();
   await captureScreen(page, 'paywall-nothing-to-restore');
+});
+
+test('paywall-landscape', async ({ page, viewport }) => {
+  await openPaywall(page);
+  await page.setViewportSize({
+    width: viewport!.height - BANNER_HEIGHT,
+    height: viewport!.width + BANNER_HEIGHT,
+  });
+  await captureScreen(page, 'paywall-landscape');
+});
+
+test('lapsed-notice', async ({ page }) => {
+  await openPreview(page, '/library?entitlement=expired&library=sample');
+  await page.getByRole('button', { name: 'Renew' }).waitFor();
+  await captureScreen(page, 'lapsed-notice');
 });
 
 test('paywall-verifying', async ({ page }) => {

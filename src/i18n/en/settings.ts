@@ -3,7 +3,7 @@ export const settings = {
     free: 'Free plan',
     active: 'Active',
     activePeriod: '{{period}} plan · Active',
-    verifying: 'Checking with the store…',
+    verifying: 'Checking your plan…',
     unverified: 'Go online to confirm',
     lapsed: 'Subscription ended',
     manage: 'Manage',

@@ -84,11 +84,18 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
-    paddingStart: spacing.xl,
-    paddingEnd: spacing.sm,
+    gap: spacing.md,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
     paddingVertical: spacing.xl,
   },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  labels: { flex: 1 },
+  // With large text, the button wraps below the labels.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  labels: { flexGrow: 1, maxWidth: '100%' },
 });

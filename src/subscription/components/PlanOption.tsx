@@ -43,17 +43,19 @@ export function PlanOption({
         color={isSelected ? 'primary' : 'onSurfaceVariant'}
         size={22}
       />
-      <View style={styles.name}>
-        <Text variant="title">{name}</Text>
-        {plan.isBestValue && <Badge label={bestValueLabel} tone="tertiary" />}
-      </View>
-      <View style={styles.price}>
-        <Text variant="title" align="right">
-          {plan.localizedPrice}
-        </Text>
-        <Text variant="label" color="onSurfaceVariant" align="right">
-          {unit}
-        </Text>
+      <View style={styles.labels}>
+        <View style={styles.name}>
+          <Text variant="title">{name}</Text>
+          {plan.isBestValue && <Badge label={bestValueLabel} tone="tertiary" />}
+        </View>
+        <View style={styles.price}>
+          <Text variant="title" align="right">
+            {plan.localizedPrice}
+          </Text>
+          <Text variant="label" color="onSurfaceVariant" align="right">
+            {unit}
+          </Text>
+        </View>
       </View>
     </Touchable>
   );
@@ -73,12 +75,20 @@ const useStyles = createStyleHook(palette => ({
     backgroundColor: palette.surface,
   },
   selected: { borderColor: palette.primary },
-  name: {
+  // With large text, the price wraps below the name.
+  labels: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  price: { maxWidth: '45%' },
+  name: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  price: { flexGrow: 1, maxWidth: '100%' },
 }));
