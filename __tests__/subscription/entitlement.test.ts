@@ -3,7 +3,10 @@ import { createAppStore } from '../../src/store/createAppStore';
 import { appForegrounded } from '../../src/store/lifecycleSlice';
 import type { AppStore } from '../../src/store/types';
 import { selectSubscriptionStatus } from '../../src/subscription/entitlementSlice';
-import { purchaseProduct } from '../../src/subscription/purchaseThunks';
+import {
+  purchaseProduct,
+  restorePurchases,
+} from '../../src/subscription/purchaseThunks';
 import { VERIFICATION_TIMEOUT_MS } from '../../src/subscription/subscriptionListeners';
 import {
   createServicesWithExpiredCache,
@@ -104,6 +107,17 @@ describe('a slow "no subscription" answer', () => {
     await jest.advanceTimersByTimeAsync(SLOW_CALL_DELAY_MS);
     expect(getStatus(store)).toBe('active');
   });
+});
+
+test('a slow restore that finds nothing does not overwrite a later approval', async () => {
+  const services = createTestServices();
+  const store = await launchStore(services);
+  services.billing.isSlow = true;
+  void store.dispatch(restorePurchases());
+  services.billing.isSlow = false;
+  services.billing.approvePendingPurchase();
+  await jest.advanceTimersByTimeAsync(SLOW_CALL_DELAY_MS);
+  expect(getStatus(store)).toBe('active');
 });
 
 describe('a renewal that the store reports after the verification timeout', () => {

@@ -79,6 +79,12 @@ test('a purchase can be repeated after a failure', async () => {
   expect(screen.getByText('Yearly plan · Active')).toBeOnTheScreen();
 });
 
+test('a pending purchase disables a second one', async () => {
+  await renderPaywall({ purchaseErrorCode: 'Pending' });
+  await subscribeOnPaywall();
+  expect(screen.getByRole('button', { name: /^Subscribe for/ })).toBeDisabled();
+});
+
 test('the approval of a pending purchase closes the Paywall', async () => {
   const { billing } = await renderPaywall({ purchaseErrorCode: 'Pending' });
   await subscribeOnPaywall();

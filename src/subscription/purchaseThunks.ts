@@ -8,7 +8,11 @@ import {
 import { trackEvent } from '../settings/trackEvent';
 import { snackbarShown } from '../store/snackbarSlice';
 import type { AppThunk } from '../store/types';
-import { entitlementReceived, selectEntitlement } from './entitlementSlice';
+import {
+  entitlementReceived,
+  entitlementRefreshRequested,
+  selectEntitlement,
+} from './entitlementSlice';
 import {
   operationEnded,
   operationStarted,
@@ -16,8 +20,8 @@ import {
   type BillingOperation,
 } from './paywallSlice';
 
+/** How a purchase or restore ended without granting Pro. */
 export type BillingOutcome =
-  | 'subscribed'
   | 'pending'
   | 'cancelled'
   | 'purchaseFailed'
@@ -25,14 +29,11 @@ export type BillingOutcome =
   | 'nothingToRestore'
   | 'unavailable';
 
-type OperationResult = BillingErrorCode | 'Active' | 'Inactive';
-
 const OUTCOMES: Record<
   BillingOperation,
-  Record<OperationResult, BillingOutcome | null>
+  Record<BillingErrorCode | 'Inactive', BillingOutcome | null>
 > = {
   purchase: {
-    Active: 'subscribed',
     Inactive: 'purchaseFailed',
     Pending: 'pending',
     Cancelled: 'cancelled',
@@ -40,7 +41,6 @@ const OUTCOMES: Record<
     Unavailable: 'unavailable',
   },
   restore: {
-    Active: 'subscribed',
     Inactive: 'nothingToRestore',
     Pending: 'pending',
     Cancelled: null,
@@ -49,14 +49,14 @@ const OUTCOMES: Record<
   },
 };
 
-/** Resolves to null if there is nothing to report, as for the second of two quick taps. */
+/** Resolves to null after a success, and for the second of two quick taps. */
 export type BillingThunk = AppThunk<Promise<BillingOutcome | null>>;
 
 function runOperation(
   operation: BillingOperation,
   callStore: () => Promise<StoreEntitlement>,
 ): BillingThunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { device }) => {
     if (selectBillingOperation(getState()) !== null) {
       return null;
     }
@@ -64,8 +64,15 @@ function runOperation(
     const outcomes = OUTCOMES[operation];
     try {
       const entitlement = await callStore();
+      if (!entitlement.isPro) {
+        // A purchase can be approved during the call, so only a refresh may end Pro.
+        dispatch(entitlementRefreshRequested());
+        return outcomes.Inactive;
+      }
       dispatch(entitlementReceived(entitlement));
-      return entitlement.isPro ? outcomes.Active : outcomes.Inactive;
+      dispatch(snackbarShown({ message: i18n.t('subscription.activated') }));
+      device.playHaptic('success');
+      return null;
     } catch (error) {
       return outcomes[error instanceof BillingError ? error.code : 'Failed'];
     } finally {
@@ -75,16 +82,14 @@ function runOperation(
 }
 
 export function purchaseProduct({ productId, period }: Product): BillingThunk {
-  return async (dispatch, _getState, { billing, device }) => {
-    const outcome = await dispatch(
-      runOperation('purchase', () => billing.purchase(productId)),
+  return (dispatch, _getState, { billing }) =>
+    dispatch(
+      runOperation('purchase', async () => {
+        const entitlement = await billing.purchase(productId);
+        dispatch(trackEvent('purchase_completed', { period }));
+        return entitlement;
+      }),
     );
-    if (outcome === 'subscribed') {
-      device.playHaptic('success');
-      dispatch(trackEvent('purchase_completed', { period }));
-    }
-    return outcome;
-  };
 }
 
 export function restorePurchases(): BillingThunk {

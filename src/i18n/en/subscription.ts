@@ -56,8 +56,8 @@ export const subscription = {
     title: 'Checking your subscription',
     message: 'You can carry on as soon as the store answers.',
   },
+  activated: 'Sayleaf Pro is active.',
   outcomes: {
-    subscribed: 'Sayleaf Pro is active.',
     pending:
       'Your purchase is waiting for approval. Pro unlocks as soon as the store confirms it.',
     cancelled: 'Purchase cancelled. You were not charged.',

@@ -1,5 +1,4 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
@@ -11,7 +10,6 @@ import type { Tone } from '../../theme';
 import type { BillingOutcome } from '../purchaseThunks';
 
 const APPEARANCES: Record<BillingOutcome, { icon: IconSource; tone: Tone }> = {
-  subscribed: { icon: CircleCheck, tone: 'primary' },
   pending: { icon: Clock, tone: 'tertiary' },
   cancelled: { icon: Info, tone: 'neutral' },
   nothingToRestore: { icon: Info, tone: 'tertiary' },

@@ -9,6 +9,7 @@ interface SubscribeButtonProps {
   /** Undefined while the prices are loading or unavailable. */
   plan: Plan | undefined;
   isLoading: boolean;
+  isDisabled: boolean;
   onSubscribe: (plan: Plan) => void;
   onRetry: () => void;
 }
@@ -16,6 +17,7 @@ interface SubscribeButtonProps {
 export function SubscribeButton({
   plan,
   isLoading,
+  isDisabled,
   onSubscribe,
   onRetry,
 }: SubscribeButtonProps): ReactNode {
@@ -35,7 +37,7 @@ export function SubscribeButton({
       label={t(`subscription.periods.${plan.period}.subscribe`, {
         price: plan.localizedPrice,
       })}
-      disabled={operation === 'restore'}
+      disabled={isDisabled}
       onPress={() => onSubscribe(plan)}
     />
   );

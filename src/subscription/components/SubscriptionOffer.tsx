@@ -43,6 +43,7 @@ export function SubscriptionOffer({
   const availableHeight = (height - insets.top - insets.bottom) / fontScale;
   const hasLogo = availableHeight >= MIN_HEIGHT_WITH_LOGO && !outcome;
   const isCompact = availableHeight < MIN_FULL_LAYOUT_HEIGHT;
+  const isPurchaseDisabled = operation !== null || outcome === 'pending';
   const selectedPlan =
     plans.find(plan => plan.productId === selectedProductId) ?? plans[0];
 
@@ -71,6 +72,7 @@ export function SubscriptionOffer({
           <SubscribeButton
             plan={selectedPlan}
             isLoading={isFetching}
+            isDisabled={isPurchaseDisabled}
             onSubscribe={plan => startOperation(purchaseProduct(plan))}
             onRetry={() => void refetch()}
           />
@@ -88,7 +90,7 @@ export function SubscriptionOffer({
           plans={plans}
           selectedPlan={selectedPlan}
           isLoading={isFetching}
-          isDisabled={operation !== null}
+          isDisabled={isPurchaseDisabled}
           onSelect={setSelectedProductId}
         />
         {isCompact && (
