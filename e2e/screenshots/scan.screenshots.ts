@@ -1,3 +1,4 @@
+import { BANNER_HEIGHT } from '../../dev/browser/frameSize';
 import { captureScreen, openPreview, pressButton, test } from '../preview';
 import { dragThumbnail, importFiles } from '../scanSteps';
 
@@ -87,3 +88,21 @@ for (const [name, option] of [
     await captureScreen(page, `scan-${name}`);
   });
 }
+
+test('scan in landscape', async ({ page }) => {
+  const { width, height } = page.viewportSize()!;
+  await openPreview(
+    page,
+    '/scan?entitlement=active&orientation=landscape&ocr=slow',
+  );
+  await page.setViewportSize({
+    width: height - BANNER_HEIGHT,
+    height: width + BANNER_HEIGHT,
+  });
+  await captureScreen(page, 'scan-landscape-options');
+  await pressButton(page, 'Scan document');
+  await page.getByLabel('Preview of page 1').waitFor();
+  await captureScreen(page, 'scan-landscape-pages');
+  await pressButton(page, 'Extract text');
+  await captureScreen(page, 'scan-landscape-extracting');
+});
