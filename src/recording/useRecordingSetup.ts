@@ -13,7 +13,7 @@ import {
 export type RecordingSetup =
   | { status: 'loading' }
   | { status: 'permissionDenied'; permission: RecordingPermission }
-  | { status: 'noRecognizer' }
+  | { status: 'noRecognizer'; reloadLanguages: () => void }
   | { status: LanguageChoice['availability']; languageTag: string };
 
 /** Without `chosenTag`, the language is the Settings default, or else the device's. */
@@ -23,7 +23,7 @@ export function useRecordingSetup(chosenTag: string | null): RecordingSetup {
   const { isChecking, deniedPermission } = useRecordingPermission();
   const {
     data: languages = [],
-    isLoading,
+    isFetching,
     refetch,
   } = useGetSpeechLanguagesQuery(undefined, {
     refetchOnMountOrArgChange: true,
@@ -43,11 +43,11 @@ export function useRecordingSetup(chosenTag: string | null): RecordingSetup {
   if (deniedPermission) {
     return { status: 'permissionDenied', permission: deniedPermission };
   }
-  if (isChecking || isLoading) {
+  if (isChecking || (isFetching && languages.length === 0)) {
     return { status: 'loading' };
   }
   if (languages.length === 0) {
-    return { status: 'noRecognizer' };
+    return { status: 'noRecognizer', reloadLanguages: () => void refetch() };
   }
   const { tag, availability } = resolveLanguageChoice(
     chosenTag ?? defaultLanguage,

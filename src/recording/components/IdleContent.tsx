@@ -36,7 +36,7 @@ export function IdleContent({
     case 'permissionDenied':
       return <PermissionCard permission={setup.permission} />;
     case 'noRecognizer':
-      return <NoRecognizerCard />;
+      return <NoRecognizerCard onRetry={setup.reloadLanguages} />;
     case 'unsupported':
       return (
         <UnsupportedLanguageCard

@@ -7,7 +7,6 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { getBaseLanguageName } from '../../i18n/languageNames';
 import { useServices } from '../../services/ServicesContext';
-import { useGetSpeechLanguagesQuery } from '../speechLanguageApi';
 import { useLanguageDownload } from '../useLanguageDownload';
 import type { RecordingPermission } from '../useRecordingPermission';
 
@@ -34,10 +33,13 @@ export function PermissionCard({
   );
 }
 
-export function NoRecognizerCard(): ReactNode {
+export function NoRecognizerCard({
+  onRetry,
+}: {
+  onRetry: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { device } = useServices();
-  const { isFetching, refetch } = useGetSpeechLanguagesQuery();
   return (
     <EmptyState
       isCard
@@ -48,8 +50,8 @@ export function NoRecognizerCard(): ReactNode {
     >
       <Button
         label={t('common.tryAgain')}
-        isBusy={isFetching}
-        onPress={() => void refetch()}
+
+        onPress={onRetry}
       />
     </EmptyState>
   );

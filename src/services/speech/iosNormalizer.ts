@@ -37,6 +37,9 @@ export function createIosNormalizer(): ResultNormalizer {
     if (!previous.isFinal) {
       return isReset(previous, next, pauseMs) ? null : finalPrefix;
     }
+    if (isCumulative(previous, next)) {
+      return finalPrefix;
+    }
     if (earlierText !== '' && next.text.length > earlierText.length) {
       const runText = joinWords(earlierText, previous.text);
       if (isCumulative(createHypothesis(runText, true), next)) {
@@ -45,7 +48,7 @@ export function createIosNormalizer(): ResultNormalizer {
         return prefix;
       }
     }
-    return isCumulative(previous, next) ? finalPrefix : null;
+    return null;
   }
 
   /** Returns the offset up to which `text`, a continuation of `previous`, becomes final. */

@@ -18,6 +18,7 @@ export function createAndroidNormalizer(): ResultNormalizer {
   return result => {
     const text = result.text || (previous.isFinal ? '' : previous.text);
     const isDuplicate =
+      result.isFinal &&
       previous.isFinal &&
       previous.text === text &&
       result.atMs - previous.atMs <= DUPLICATE_FINAL_INTERVAL_MS;

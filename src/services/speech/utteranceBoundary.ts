@@ -7,9 +7,12 @@ export interface Hypothesis {
   isFinal: boolean;
 }
 
+// These thresholds are heuristics. In doubt, they repeat words rather than lose them.
 const MIN_RESET_PAUSE_MS = 1000;
 /** The first partial result of an utterance rarely has more words. */
 const MAX_OPENING_WORD_COUNT = 3;
+const PHRASE_WORD_COUNT = 5;
+const SENTENCE_WORD_COUNT = 8;
 /** A number in digits is about this many times shorter than in words. */
 const LETTERS_PER_DIGIT = 8;
 
@@ -27,9 +30,14 @@ export function isCumulative(final: Hypothesis, next: Hypothesis): boolean {
   if (!lastWord || similarity < 0.6) {
     return false;
   }
+  if (final.words.length >= SENTENCE_WORD_COUNT && similarity >= 0.8) {
+    return true;
+  }
+  // A few similar words are weak evidence, so the ending must match too.
   if (wordCount === next.words.length) {
     return (
-      next.isFinal || isLong || (wordCount > 1 && next.text === final.text)
+      similarity === 1 &&
+      (next.isFinal || isLong || (wordCount > 1 && next.text === final.text))
     );
   }
   return (
@@ -45,16 +53,24 @@ export function isReset(
   next: Hypothesis,
   pauseMs: number,
 ): boolean {
+  const isOpening = next.words.length <= MAX_OPENING_WORD_COUNT;
   const lengthRatio =
     estimateSpokenLength(next) / estimateSpokenLength(partial);
-  if (partial.words.length >= 5 && lengthRatio < 0.4) {
+  // No revision removes most of a sentence.
+  if (
+    (partial.words.length >= PHRASE_WORD_COUNT && lengthRatio < 0.4) ||
+    (partial.words.length >= SENTENCE_WORD_COUNT &&
+      isOpening &&
+      lengthRatio < 0.75)
+  ) {
     return true;
   }
   if (pauseMs < MIN_RESET_PAUSE_MS) {
     return false;
   }
+  // After a pause, a continuation keeps most of the words.
   const { similarity } = alignPrefix(partial.words, next.words);
-  if (!next.isFinal && next.words.length <= MAX_OPENING_WORD_COUNT) {
+  if (!next.isFinal && isOpening) {
     return similarity <= 0.5 || lengthRatio < 0.75;
   }
   const isFormattedNumber = next.isFinal && /\d/.test(next.text);
