@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+import { readDrafts } from '../../test/drafts';
+import { renderEditor } from '../../test/editorSteps';
+import { advanceTime, pressButton } from '../../test/renderApp';
+import { startTranslation } from '../../test/sharingSteps';
+import type { TestServices } from '../../test/testServices';
+
+const REQUEST_DURATION_MS = 1000;
+const FIRST = 'a'.repeat(15_000);
+const SECOND = 'b'.repeat(15_000);
+const THIRD = 'c'.repeat(15_000);
+
+async function startThreePartTranslation() {
+  const services = await renderEditor({
+    body: `${FIRST}\n\n${SECOND}\n\n\n  ${THIRD}`,
+  });
+  services.translator.delayMs = REQUEST_DURATION_MS;
+  await startTranslation();
+  return services;
+}
+
+const listSentTexts = (services: TestServices) =>
+  services.translator.requests.map(request => request.text);
+
+test('a long text is sent in parts that end at paragraph breaks', async () => {
+  const services = await startThreePartTranslation();
+  await advanceTime(3 * REQUEST_DURATION_MS);
+  expect(listSentTexts(services)).toEqual([FIRST, SECOND, THIRD]);
+});
+
+test('the parts are joined in order with their original separators', async () => {
+  const services = await startThreePartTranslation();
+  await advanceTime(3 * REQUEST_DURATION_MS);
+  await pressButton('Replace');
+  expect(readDrafts(services)[0]?.body).toBe(
+    `[es] ${FIRST}\n\n[es] ${SECOND}\n\n\n  [es] ${THIRD}`,
+  );
+});
+
+test('the sheet shows which part is being translated', async () => {
+  await startThreePartTranslation();
+  await advanceTime(REQUEST_DURATION_MS);
+  expect(screen.getByText('Translating part 2 of 3')).toBeOnTheScreen();
+});
+
+test.each(['Cancel', 'Dismiss'])('%s sends no further part', async name => {
+  const services = await startThreePartTranslation();
+  await pressButton(name);
+  await advanceTime(3 * REQUEST_DURATION_MS);
+  expect(listSentTexts(services)).toEqual([FIRST]);
+});
+
+test('Cancel returns to the Translate button', async () => {
+  await startThreePartTranslation();
+  await pressButton('Cancel');
+  expect(screen.getByRole('button', { name: 'Translate' })).toBeEnabled();
+});
+
+test('nothing can be applied if one part fails', async () => {
+  const services = await startThreePartTranslation();
+  services.translator.outcome = 'error';
+  await advanceTime(3 * REQUEST_DURATION_MS);
+  expect(screen.getByText('Translation failed, try again')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Replace' })).toBeNull();
+});
+
+test('Try again continues from the part that failed', async () => {
+  const services = await startThreePartTranslation();
+  services.translator.outcome = 'error';
+  await advanceTime(3 * REQUEST_DURATION_MS);
+  services.translator.outcome = 'success';
+  await pressButton('Try again');
+  await advanceTime(3 * REQUEST_DURATION_MS);
+  expect(listSentTexts(services)).toEqual([FIRST, SECOND, SECOND, THIRD]);
+  expect(screen.getByText(/^\[es\] a+…$/)).toBeOnTheScreen();
+});
+
+test('a lower limit of the endpoint makes smaller parts', async () => {
+  const services = await renderEditor({ body: 'One two. Three four.' });
+  services.translator.capabilities.maxRequestLength = 12;
+  await startTranslation();
+  expect(listSentTexts(services)).toEqual(['One two.', 'Three four.']);
+});
+
+test('a blank part is not sent', async () => {
+  const services = await renderEditor({ body: `One${'\n'.repeat(50_000)}Two` });
+  await startTranslation();
+  expect(listSentTexts(services)).toEqual(['One', 'Two']);
+});
+
+test('the preview of 200,000 characters shows only the beginning', async () => {
+  await renderEditor({ body: 'word '.repeat(40_000) });
+  await startTranslation();
+  expect(screen.getByText(/^\[es\] .{1,3000}$/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/This preview shows the beginning/),
+  ).toBeOnTheScreen();
+});
