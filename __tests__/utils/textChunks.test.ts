@@ -18,6 +18,8 @@ test.each([
   ['a sentence before a word', ['One. ', 'Two three four']],
   ['a quoted sentence', ['“One.” ', 'Two three four']],
   ['a Chinese sentence', ['细胞呼吸分为三个阶段。', '第一阶段是糖酵解']],
+  ['a sentence, not a title', ['One. ', 'Ask Dr. Krebs']],
+  ['a sentence, not an abbreviation', ['One. ', 'See e.g. this']],
   ['a word, not a decimal point', ['The value ', '3.14159265']],
 ])('splits at %s', (_name, expectedChunks) => {
   expect(splitTextIntoChunks(expectedChunks.join(''), 16)).toEqual(

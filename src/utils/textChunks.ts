@@ -1,12 +1,10 @@
 import { truncateText } from './graphemes';
 
+// Excludes an initial or title ("J.", "Dr.") and punctuation before a lower-case word ("e.g. this").
+const SENTENCE_END =
+  /[.!?…؟।](?<!\b[A-Z][a-z]?\.)["'”’»)]*\s+(?![a-z\s])|[。！？][」』”）]*/g;
 /** In order of preference: paragraph, line, sentence, word. */
-const SEPARATORS = [
-  /\n\s*\n/g,
-  /\n/g,
-  /[.!?…؟।]["'”’»)]*\s+|[。！？][」』”）]*/g,
-  /\s+/g,
-];
+const SEPARATORS = [/\n\s*\n/g, /\n/g, SENTENCE_END, /\s+/g];
 const SURROGATE_PAIR_LENGTH = 2;
 
 function findSeparatorEnd(text: string): number | undefined {
