@@ -37,3 +37,15 @@ test('a translation into a searched language is added below the note', async ({
     /^(.+)\n\n—+\n\n\[fr\] \1$/s,
   );
 });
+
+test('dismissing the language picker returns to the Translate sheet', async ({
+  page,
+}) => {
+  await openPreview(page, NOTE_URL);
+  await pressButton(page, 'Translate');
+  await pressButton(page, /^Translate to/);
+  await page.getByLabel('Search languages').hover();
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByText('Ready to translate')).toBeInViewport();
+});

@@ -11,8 +11,8 @@ export const sharing = {
   preparingFile: 'Preparing your file…',
   defaultFileName: 'Note',
   formats: {
-    pdf: { title: 'PDF', description: 'To print, {{paperSize}} size' },
-    txt: { title: 'Plain text (TXT)', description: 'To edit in any app' },
+    pdf: { title: 'PDF', description: '{{paperSize}} size, for printing' },
+    txt: { title: 'Plain text (TXT)', description: 'For editing in any app' },
   },
   paperSizes: { a4: 'A4', letter: 'Letter' },
 } as const;

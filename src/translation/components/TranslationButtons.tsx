@@ -61,5 +61,5 @@ export function TranslationButtons({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   // The buttons have equal widths, and stack when large text needs more.
-  button: { flexGrow: 1, minWidth: '47%' },
+  button: { flexGrow: 1, minWidth: '47%', paddingHorizontal: spacing.lg },
 });

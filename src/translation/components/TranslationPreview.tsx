@@ -1,22 +1,17 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { splitBodyIntoChunks } from '../../library/noteChunks';
 import { spacing } from '../../theme';
-import { truncateText } from '../../utils/graphemes';
 
-// iOS draws nothing for a Text of several hundred lines.
-const MAX_PREVIEW_LENGTH = 3000;
-const MAX_PREVIEW_LINE_COUNT = 100;
+// A virtualized list cannot be nested in the sheet's own ScrollView.
+const MAX_CHUNK_COUNT = 20;
 
 export function TranslationPreview({ text }: { text: string }): ReactNode {
   const { t } = useTranslation();
-  const fullText = text.trim();
-  const previewText = truncateText(fullText, MAX_PREVIEW_LENGTH)
-    .split('\n', MAX_PREVIEW_LINE_COUNT)
-    .join('\n');
-  const isTruncated = previewText.length < fullText.length;
+  const chunks = useMemo(() => splitBodyIntoChunks(text), [text]);
 
   useAnnouncement(t('translation.ready'));
   return (
@@ -25,11 +20,25 @@ export function TranslationPreview({ text }: { text: string }): ReactNode {
       style={StyleSheet.absoluteFill}
       contentContainerStyle={styles.content}
     >
-      <Text variant="reading" selectable>
-        {isTruncated ? `${previewText.trimEnd()}…` : previewText}
-      </Text>
-      {isTruncated && (
-        <Text variant="secondary" color="onSurfaceVariant">
+      {chunks.slice(0, MAX_CHUNK_COUNT).map(chunk => (
+        <Text
+          key={chunk.start}
+          variant="reading"
+          selectable
+          style={[
+            chunk.isParagraphStart && styles.paragraph,
+            chunk.isRightToLeft && styles.rightToLeft,
+          ]}
+        >
+          {chunk.text}
+        </Text>
+      ))}
+      {chunks.length > MAX_CHUNK_COUNT && (
+        <Text
+          variant="secondary"
+          color="onSurfaceVariant"
+          style={styles.paragraph}
+        >
           {t('translation.previewTruncated')}
         </Text>
       )}
@@ -38,5 +47,7 @@ export function TranslationPreview({ text }: { text: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, padding: spacing.lg },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  paragraph: { paddingTop: spacing.lg },
+  rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
 });
