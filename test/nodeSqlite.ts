@@ -48,3 +48,9 @@ export function createNodeSqlite(path?: string): NodeSqlite {
   };
   return sqlite;
 }
+
+export function executeSqlOnFile(path: string, sql: string): void {
+  const database = new NodeDatabase(path);
+  database.exec(sql);
+  database.close();
+}

@@ -4,11 +4,17 @@ import type { Note } from './types';
 
 // The index holds every suffix of every word, cut to a maximum length, so a
 // substring search is an FTS5 prefix query.
-const MAX_TOKEN_LENGTH = 8;
-// In Thai, Chinese or Japanese a whole sentence is one word, and longer tokens
-// would nearly all be distinct.
-const MAX_UNSPACED_TOKEN_LENGTH = 3;
-const FIRST_UNSPACED_SCRIPT_CODE = 0x0e00;
+
+const FIRST_THAI_CODE = 0x0e00;
+const FIRST_HAN_CODE = 0x3400;
+
+/** In a script without spaces, a sentence is one word and long tokens would nearly all be distinct. */
+function getMaxTokenLength(firstCharacterCode: number): number {
+  if (firstCharacterCode < FIRST_THAI_CODE) {
+    return 7;
+  }
+  return firstCharacterCode < FIRST_HAN_CODE ? 3 : 2;
+}
 
 function isLowSurrogate(text: string, index: number): boolean {
   const code = text.charCodeAt(index);
@@ -16,10 +22,7 @@ function isLowSurrogate(text: string, index: number): boolean {
 }
 
 function getTokenAt(word: string, start: number): string {
-  const end =
-    word.charCodeAt(start) < FIRST_UNSPACED_SCRIPT_CODE
-      ? start + MAX_TOKEN_LENGTH
-      : start + MAX_UNSPACED_TOKEN_LENGTH;
+  const end = start + getMaxTokenLength(word.charCodeAt(start));
   return word.slice(start, isLowSurrogate(word, end) ? end + 1 : end);
 }
 
@@ -57,23 +60,14 @@ export async function indexNote(
   );
 }
 
-function fitsInToken(term: string): boolean {
-  return getTokenAt(term, 0) === term;
-}
-
-function quoteToken(token: string): string {
-  return `"${token.replaceAll('"', '""')}"`;
-}
-
 function buildMatchExpression(term: string): string {
-  if (fitsInToken(term)) {
-    return `${quoteToken(term)}*`;
-  }
-  // A token that reaches the end of `term` may be longer in the index.
-  const innerTokens = listTokens(term).filter(token => !term.endsWith(token));
-  return [...new Set([getTokenAt(term, 0), ...innerTokens])]
-    .map(quoteToken)
-    .join(' ');
+  const tokens = listTokens(term);
+  // The tokens after the first one that reaches the end of `term` are redundant.
+  const lastIndex = tokens.findIndex(token => term.endsWith(token));
+  const quotedTokens = tokens
+    .slice(0, lastIndex + 1)
+    .map(token => `"${token.replaceAll('"', '""')}"`);
+  return `${quotedTokens.join(' ')}*`;
 }
 
 /** Returns the conditions under which a row of `notes` contains all of `terms`. */
@@ -87,7 +81,7 @@ export function buildSearchConditions(terms: string[]): SqlFragment[] {
     });
   }
   // The tokens of a long term can come from different words of a note.
-  const longTerms = terms.filter(term => !fitsInToken(term));
+  const longTerms = terms.filter(term => getTokenAt(term, 0) !== term);
   if (longTerms.length > 0) {
     conditions.push({
       sql: `NOT EXISTS (

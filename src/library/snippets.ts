@@ -1,5 +1,4 @@
 import type { SqlConnection } from '../services/sqlite/types';
-import { truncateText } from '../utils/graphemes';
 import { findMatchRanges, parseSearchTerms } from '../utils/searchText';
 import { collapseWhitespace, isUnspacedCharacter } from '../utils/text';
 import type { NoteSummary } from './types';
@@ -8,6 +7,8 @@ const SNIPPET_LENGTH = 200;
 // Short enough that the match is within two lines on a small phone.
 const CONTEXT_LENGTH = 30;
 const UNSPACED_CONTEXT_LENGTH = 12;
+const LEADING_LOW_SURROGATE = /^[\udc00-\udfff]/;
+const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 // An offset in `normalizedText` is within `maxOffsetShift` of the same offset
 // in `body`, so the excerpt contains the first match.
@@ -23,19 +24,19 @@ const SELECT_EXCERPTS = `
   FROM matches JOIN noteBodies USING (noteKey)`;
 
 export function createLeadingSnippet(text: string): string {
-  return truncateText(collapseWhitespace(text), SNIPPET_LENGTH);
+  const snippet = text.trimStart().slice(0, SNIPPET_LENGTH);
+  return collapseWhitespace(snippet.replace(TRAILING_HIGH_SURROGATE, ''));
 }
 
 /** Returns the last words of `precedingText`, after an ellipsis if any are omitted. */
 function getMatchContext(precedingText: string): string {
-  const characters = Array.from(precedingText);
   const maxLength = isUnspacedCharacter(precedingText.slice(-CONTEXT_LENGTH))
     ? UNSPACED_CONTEXT_LENGTH
     : CONTEXT_LENGTH;
-  if (characters.length <= maxLength) {
+  if (precedingText.length <= maxLength) {
     return precedingText;
   }
-  const context = characters.slice(-maxLength).join('');
+  const context = precedingText.slice(-maxLength).replace(LEADING_LOW_SURROGATE, '');
   return `…${context.slice(context.indexOf(' ') + 1)}`;
 }
 
