@@ -11,7 +11,9 @@ export function ignoreProgress() {}
 
 /** The services and repositories of one phone, with a real cache directory. */
 export async function createInstallation(content?: LibraryContent) {
-  const services = createTestServices(createNodeFileSystem(createTemporaryDirectory()));
+  const services = createTestServices(
+    createNodeFileSystem(createTemporaryDirectory()),
+  );
   return { ...services, ...(await seedLibrary(services, content)) };
 }
 

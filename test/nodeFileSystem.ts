@@ -10,7 +10,8 @@ export function createNodeFileSystem(cacheDirectory: string): FakeFileSystem {
       fs.mkdirSync(path, { recursive: true });
     },
     getFileSize: async path => fs.statSync(path).size,
-    copyFile: async (sourcePath, destinationPath) => fs.copyFileSync(sourcePath, destinationPath),
+    copyFile: async (sourcePath, destinationPath) =>
+      fs.copyFileSync(sourcePath, destinationPath),
     removePath: async path => fs.rmSync(path, { recursive: true, force: true }),
   };
 }

@@ -1,9 +1,24 @@
 import { existsSync, readdirSync, truncateSync, writeFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
-import { createBackupFile, createInstallation, type Installation } from '../../test/backup';
-import { createFolder, createNote, readNotes, type LibraryContent } from '../../test/library';
+import {
+  createBackupFile,
+  createInstallation,
+  type Installation,
+} from '../../test/backup';
+import {
+  createFolder,
+  createNote,
+  readNotes,
+  type LibraryContent,
+} from '../../test/library';
 import { executeSqlOnFile } from '../../test/nodeSqlite';
-import { advanceTime, pressButton, pressTab, renderApp } from '../../test/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressTab,
+  renderApp,
+} from '../../test/renderApp';
+import { createTestServices } from '../../test/testServices';
 
 const note = createNote({ title: 'Enzymes' });
 const CONTENT = { folders: [createFolder()], notes: [note] };
@@ -40,7 +55,9 @@ describe('backing up as a lapsed user', () => {
   test('shares a file named after the local date', async () => {
     jest.setSystemTime(new Date(2030, 0, 5, 23));
     await pressButton('Back up now');
-    expect(services.shareSheet.sharedFiles[0]?.path).toMatch(/\/Sayleaf backup 2030-01-05\.sqlite$/);
+    expect(services.shareSheet.sharedFiles[0]?.path).toMatch(
+      /\/Sayleaf backup 2030-01-05\.sqlite$/,
+    );
   });
 
   test('shows the date of the backup', async () => {
@@ -64,7 +81,7 @@ describe('backing up as a lapsed user', () => {
     await pressButton('Back up now');
     expect(existsSync(services.shareSheet.sharedFiles[0]!.path)).toBe(true);
     await screen.unmountAsync();
-    await renderApp({ services });
+    await renderApp({ services: createTestServices(services.fileSystem) });
     expect(listCachedFiles()).toEqual([]);
   });
 
@@ -100,18 +117,25 @@ describe('restoring as a lapsed user', () => {
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
   });
 
-  test.each(['Restore', 'Cancel'])('removes the cached copy after %s', async buttonName => {
-    await selectBackup();
-    await pressButton(buttonName);
-    expect(listCachedFiles()).toEqual([]);
-  });
+  test.each(['Restore', 'Cancel'])(
+    'removes the cached copy after %s',
+    async buttonName => {
+      await selectBackup();
+      await pressButton(buttonName);
+      expect(listCachedFiles()).toEqual([]);
+    },
+  );
 
   test('can be cancelled while it shows progress', async () => {
     await selectSlowBackup();
-    expect(screen.getByRole('progressbar', { name: 'Checking the backup' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('progressbar', { name: 'Checking the backup' }),
+    ).toBeOnTheScreen();
     await pressButton('Cancel');
     await advanceTime(5000);
-    expect(screen.getByRole('button', { name: 'Restore from a backup' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Restore from a backup' }),
+    ).toBeOnTheScreen();
   });
 
   test('stops when the user confirms leaving', async () => {
@@ -126,7 +150,10 @@ describe('restoring as a lapsed user', () => {
   test.each<[RegExp, (path: string) => void]>([
     [/incomplete or damaged/, path => truncateSync(path, 5000)],
     [/not a Sayleaf backup/, path => writeFileSync(path, 'Shopping list')],
-    [/newer version/, path => executeSqlOnFile(path, 'PRAGMA user_version = 1000')],
+    [
+      /newer version/,
+      path => executeSqlOnFile(path, 'PRAGMA user_version = 1000'),
+    ],
     [/larger than the 2 GB limit/, path => truncateSync(path, 2e9 + 1)],
   ])('names the cause %s', async (message, modifyFile) => {
     await selectBackup(modifyFile);

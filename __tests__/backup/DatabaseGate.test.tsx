@@ -20,7 +20,9 @@ test('launch does not wait for the database', async () => {
 
 test('a database that cannot be opened is explained', async () => {
   await launchWithUnreadableDatabase();
-  expect(screen.getByRole('heading', { name: 'Your library could not be opened' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', { name: 'Your library could not be opened' }),
+  ).toBeOnTheScreen();
 });
 
 test('a database with a newer schema is explained', async () => {
@@ -28,7 +30,11 @@ test('a database with a newer schema is explained', async () => {
   const connection = await services.sqlite.openConnection();
   await connection.executeScript('PRAGMA user_version = 1000');
   await renderApp({ services });
-  expect(screen.getByRole('heading', { name: 'Update Sayleaf to open your library' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', {
+      name: 'Update Sayleaf to open your library',
+    }),
+  ).toBeOnTheScreen();
 });
 
 test('Try again opens the app once the database opens', async () => {

@@ -1,7 +1,15 @@
 import fc from 'fast-check';
-import { findFolderNameError, getFolderNameKey } from '../../src/library/folderName';
+import {
+  findFolderNameError,
+  getFolderNameKey,
+} from '../../src/library/folderName';
 import { NOTE_SOURCES } from '../../src/library/types';
-import { backUpInstallation, createInstallation, restoreFile, type Installation } from '../../test/backup';
+import {
+  backUpInstallation,
+  createInstallation,
+  restoreFile,
+  type Installation,
+} from '../../test/backup';
 import { createFolder } from '../../test/library';
 
 const timestampArbitrary = fc
@@ -10,14 +18,20 @@ const timestampArbitrary = fc
 
 const foldersArbitrary = fc
   .uniqueArray(
-    fc.string({ unit: 'grapheme' }).filter(name => !findFolderNameError(name, [])),
+    fc
+      .string({ unit: 'grapheme' })
+      .filter(name => !findFolderNameError(name, [])),
     { selector: getFolderNameKey, maxLength: 4 },
   )
-  .map(names => names.map((name, index) => createFolder({ id: `folder-${index}`, name })));
+  .map(names =>
+    names.map((name, index) => createFolder({ id: `folder-${index}`, name })),
+  );
 
 const noteArbitrary = fc.record({
   id: fc.uuid(),
-  title: fc.string({ unit: 'binary', maxLength: 119, size: 'max' }).map(text => `T${text}`),
+  title: fc
+    .string({ unit: 'binary', maxLength: 119, size: 'max' })
+    .map(text => `T${text}`),
   body: fc.string({ unit: 'binary', size: 'medium' }),
   source: fc.constantFrom(...NOTE_SOURCES),
   language: fc.constantFrom('en-US', 'cmn-Hans-CN', 'es-419', 'ar'),
@@ -29,7 +43,15 @@ const noteArbitrary = fc.record({
 });
 
 const libraryArbitrary = fc
-  .tuple(foldersArbitrary, fc.uniqueArray(noteArbitrary, { selector: note => note.id, maxLength: 60, size: 'max' }), fc.nat(3))
+  .tuple(
+    foldersArbitrary,
+    fc.uniqueArray(noteArbitrary, {
+      selector: note => note.id,
+      maxLength: 60,
+      size: 'max',
+    }),
+    fc.nat(3),
+  )
   .map(([folders, notes, deletedCount]) => ({
     folders,
     notes: notes.slice(deletedCount),
@@ -38,7 +60,9 @@ const libraryArbitrary = fc
 
 async function readLibrary({ database, listFolders }: Installation) {
   const notes = await database.runExclusive(connection =>
-    connection.queryRows('SELECT * FROM notes JOIN noteBodies USING (noteKey) ORDER BY id'),
+    connection.queryRows(
+      'SELECT * FROM notes JOIN noteBodies USING (noteKey) ORDER BY id',
+    ),
   );
   return { notes, folders: await listFolders() };
 }

@@ -1,6 +1,17 @@
-import { copyFileSync, readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import {
+  copyFileSync,
+  readFileSync,
+  statSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import { getInspectionErrorCode } from '../../src/backup/validateBackup';
-import { createBackupFile, createInstallation, restoreFile, type Installation } from '../../test/backup';
+import {
+  createBackupFile,
+  createInstallation,
+  restoreFile,
+  type Installation,
+} from '../../test/backup';
 import { createFolder, createNote, readNotes } from '../../test/library';
 import { executeSqlOnFile } from '../../test/nodeSqlite';
 
@@ -11,12 +22,17 @@ beforeEach(async () => {
   installation = await createInstallation();
   path = await createBackupFile({
     folders: [createFolder()],
-    notes: [createNote(), createNote({ id: 'last', body: 'word '.repeat(5000) })],
+    notes: [
+      createNote(),
+      createNote({ id: 'last', body: 'word '.repeat(5000) }),
+    ],
   });
 });
 
 async function expectRefusal(expectedCode: string) {
-  expect(await restoreFile(installation, path).catch(getInspectionErrorCode)).toBe(expectedCode);
+  expect(
+    await restoreFile(installation, path).catch(getInspectionErrorCode),
+  ).toBe(expectedCode);
   expect(await readNotes(installation)).toEqual([]);
   expect(await installation.listFolders()).toEqual([]);
 }
@@ -29,11 +45,31 @@ function fillEndWithZeros(byteCount: number) {
 test.each([
   ['an empty file', 'notBackup', () => truncateSync(path)],
   ['a PDF', 'notBackup', () => writeFileSync(path, '%PDF-1.7\n'.repeat(999))],
-  ['another SQLite database', 'notBackup', () => copyFileSync('test/fixtures/database-v1.sqlite', path)],
-  ['half of a backup', 'damaged', () => truncateSync(path, statSync(path).size / 2)],
-  ['a backup without its last byte', 'damaged', () => truncateSync(path, statSync(path).size - 1)],
-  ['a backup whose last bytes are zeros', 'damaged', () => fillEndWithZeros(3000)],
-  ['a backup whose last pages are zeros', 'damaged', () => fillEndWithZeros(12_000)],
+  [
+    'another SQLite database',
+    'notBackup',
+    () => copyFileSync('test/fixtures/database-v1.sqlite', path),
+  ],
+  [
+    'half of a backup',
+    'damaged',
+    () => truncateSync(path, statSync(path).size / 2),
+  ],
+  [
+    'a backup without its last byte',
+    'damaged',
+    () => truncateSync(path, statSync(path).size - 1),
+  ],
+  [
+    'a backup whose last bytes are zeros',
+    'damaged',
+    () => fillEndWithZeros(3000),
+  ],
+  [
+    'a backup whose last pages are zeros',
+    'damaged',
+    () => fillEndWithZeros(12_000),
+  ],
   ['a file above 2 GB', 'tooLarge', () => truncateSync(path, 2e9 + 1)],
 ])('%s is refused as %s', async (_name, expectedCode, modifyFile) => {
   modifyFile();
@@ -66,8 +102,14 @@ test.each([
   ['a reserved folder name', "UPDATE folders SET name = 'Unfiled'"],
   ['a missing table', 'DROP TABLE folders'],
   ['a missing column', 'ALTER TABLE notes DROP COLUMN body'],
-  ['a view as its notes', 'ALTER TABLE notes RENAME TO other; CREATE VIEW notes AS SELECT * FROM other'],
-  ['duplicate ids', 'ALTER TABLE notes RENAME TO other; CREATE TABLE notes AS SELECT * FROM other UNION ALL SELECT * FROM other'],
+  [
+    'a view as its notes',
+    'ALTER TABLE notes RENAME TO other; CREATE VIEW notes AS SELECT * FROM other',
+  ],
+  [
+    'duplicate ids',
+    'ALTER TABLE notes RENAME TO other; CREATE TABLE notes AS SELECT * FROM other UNION ALL SELECT * FROM other',
+  ],
 ])('a backup with %s is refused', async (_name, sql) => {
   executeSqlOnFile(path, sql);
   await expectRefusal('damaged');
@@ -82,6 +124,9 @@ test('an irregular language tag is restored as undetermined', async () => {
 test('a valid backup is restored after a refused one', async () => {
   truncateSync(path, 5000);
   await expectRefusal('damaged');
-  await restoreFile(installation, await createBackupFile({ notes: [createNote()] }));
+  await restoreFile(
+    installation,
+    await createBackupFile({ notes: [createNote()] }),
+  );
   expect(await readNotes(installation)).toHaveLength(1);
 });

@@ -47,6 +47,12 @@ describe.each([
     ['chapters', 'deleted', 'Old reading list'],
   ] as const)('finds "%s" in the %s scope', async (searchText, kind, title) => {
     const library = await openLibrary();
-    expect(await library.queryNotes({ scope: { kind }, searchText, sortOrder: 'title' })).toMatchObject([{ title }]);
+    expect(
+      await library.queryNotes({
+        scope: { kind },
+        searchText,
+        sortOrder: 'title',
+      }),
+    ).toMatchObject([{ title }]);
   });
 });

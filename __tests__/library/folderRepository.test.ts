@@ -17,7 +17,9 @@ test.each([
   ['Économie'.normalize('NFD'), 'duplicate'],
 ])('the name "%s" is rejected as %s', async (name, code) => {
   const library = await createLibrary();
-  await expect(library.createFolder(createFolder({ name }))).rejects.toMatchObject({ code });
+  await expect(
+    library.createFolder(createFolder({ name })),
+  ).rejects.toMatchObject({ code });
 });
 
 test.each([
@@ -39,7 +41,9 @@ test('a rename may change only the case', async () => {
 test('a rename to the name of another folder is rejected', async () => {
   const library = await createLibrary();
   await library.createFolder(createFolder({ name: 'Art' }));
-  await expect(library.renameFolder(folder.id, 'art')).rejects.toMatchObject({ code: 'duplicate' });
+  await expect(library.renameFolder(folder.id, 'art')).rejects.toMatchObject({
+    code: 'duplicate',
+  });
 });
 
 test('the note count excludes deleted notes', async () => {
@@ -52,13 +56,19 @@ test('the note count excludes deleted notes', async () => {
 test('deleting a folder can move its notes to Unfiled', async () => {
   const library = await createLibrary();
   await library.deleteFolder(folder.id, 'unfile');
-  expect(await library.findNoteById(note.id)).toEqual({ ...note, folderId: null });
+  expect(await library.findNoteById(note.id)).toEqual({
+    ...note,
+    folderId: null,
+  });
 });
 
 test('deleting a folder can move its notes to Recently deleted', async () => {
   const library = await createLibrary();
   await library.deleteFolder(folder.id, 'delete');
-  expect(await library.countNotes()).toEqual({ activeCount: 0, deletedCount: 1 });
+  expect(await library.countNotes()).toEqual({
+    activeCount: 0,
+    deletedCount: 1,
+  });
 });
 
 test('a failed folder deletion leaves its notes unchanged', async () => {

@@ -30,7 +30,9 @@ function scanModel(model: Model, scope: NoteScope, searchText: string) {
     .filter(note => scope.kind !== 'unfiled' || note.folderId === null)
     .filter(note => scope.kind !== 'folder' || note.folderId === scope.folderId)
     .filter(({ title, body }) =>
-      terms.every(term => foldText(title).includes(term) || foldText(body).includes(term)),
+      terms.every(
+        term => foldText(title).includes(term) || foldText(body).includes(term),
+      ),
     )
     .map(note => note.id)
     .sort();
@@ -40,17 +42,32 @@ const createTextArbitrary = (maxLength: number) =>
   fc.string({ unit: fc.constantFrom(...FRAGMENTS), maxLength, size: 'max' });
 
 const operationArbitrary = fc.record({
-  kind: fc.constantFrom('save', 'save', 'save', 'move', 'delete', 'restore', 'purge', 'deleteFolder'),
+  kind: fc.constantFrom(
+    'save',
+    'save',
+    'save',
+    'move',
+    'delete',
+    'restore',
+    'purge',
+    'deleteFolder',
+  ),
   id: fc.constantFrom('1', '2', '3', '4'),
   title: createTextArbitrary(4),
   body: createTextArbitrary(40),
   folderId: fc.constantFrom(null, 'permanent', 'temporary'),
 });
-type Operation = typeof operationArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+type Operation =
+  typeof operationArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-async function applyOperation(library: Library, model: Model, { kind, ...fields }: Operation) {
+async function applyOperation(
+  library: Library,
+  model: Model,
+  { kind, ...fields }: Operation,
+) {
   const { id, folderId } = fields;
-  const updateModel = (changes: object) => Object.assign(model.get(id) ?? {}, changes);
+  const updateModel = (changes: object) =>
+    Object.assign(model.get(id) ?? {}, changes);
   switch (kind) {
     case 'save':
       model.set(id, { ...createNote(fields), isDeleted: false });
@@ -71,26 +88,44 @@ async function applyOperation(library: Library, model: Model, { kind, ...fields 
     case 'deleteFolder':
       [...model.values()]
         .filter(note => note.folderId === 'temporary')
-        .forEach(note => Object.assign(note, { folderId: null, isDeleted: true }));
+        .forEach(note =>
+          Object.assign(note, { folderId: null, isDeleted: true }),
+        );
       await library.deleteFolder('temporary', 'delete');
       await library.createFolder(createFolder({ id: 'temporary' }));
   }
 }
 
 /** Substrings of current and earlier texts give matches and expose stale index entries. */
-function listSubstrings(operations: Operation[], start: number, length: number) {
-  return operations.map(({ body }) => [...body].slice(start, start + length).join(''));
+function listSubstrings(
+  operations: Operation[],
+  start: number,
+  length: number,
+) {
+  return operations.map(({ body }) =>
+    [...body].slice(start, start + length).join(''),
+  );
 }
 
 test('search equals a naive scan after any sequence of operations', async () => {
   const property = fc.asyncProperty(
     fc.array(operationArbitrary, { maxLength: 20, size: 'max' }),
-    fc.constantFrom<NoteScope>({ kind: 'all' }, { kind: 'unfiled' }, { kind: 'deleted' }, { kind: 'folder', folderId: 'temporary' }),
+    fc.constantFrom<NoteScope>(
+      { kind: 'all' },
+      { kind: 'unfiled' },
+      { kind: 'deleted' },
+      { kind: 'folder', folderId: 'temporary' },
+    ),
     fc.array(createTextArbitrary(3)),
     fc.tuple(fc.nat(20), fc.integer({ min: 1, max: 16 })),
     async (operations, scope, searchTexts, [start, length]) => {
-      const folders = ['permanent', 'temporary'].map(id => createFolder({ id, name: id }));
-      const library = await seedLibrary({ sqlite: createNodeSqlite() }, { folders });
+      const folders = ['permanent', 'temporary'].map(id =>
+        createFolder({ id, name: id }),
+      );
+      const library = await seedLibrary(
+        { sqlite: createNodeSqlite() },
+        { folders },
+      );
       const model: Model = new Map();
       for (const operation of operations) {
         await applyOperation(library, model, operation);
@@ -98,8 +133,14 @@ test('search equals a naive scan after any sequence of operations', async () => 
 
       const substrings = listSubstrings(operations, start, length);
       for (const searchText of [...searchTexts, ...substrings]) {
-        const notes = await library.queryNotes({ scope, searchText, sortOrder: 'newest' });
-        expect(notes.map(note => note.id).sort()).toEqual(scanModel(model, scope, searchText));
+        const notes = await library.queryNotes({
+          scope,
+          searchText,
+          sortOrder: 'newest',
+        });
+        expect(notes.map(note => note.id).sort()).toEqual(
+          scanModel(model, scope, searchText),
+        );
       }
     },
   );

@@ -6,7 +6,11 @@ async function searchBody(body: string, searchText: string) {
     { sqlite: createNodeSqlite() },
     { notes: [createNote({ title: 'Week 7', body })] },
   );
-  return library.queryNotes({ scope: { kind: 'all' }, searchText, sortOrder: 'newest' });
+  return library.queryNotes({
+    scope: { kind: 'all' },
+    searchText,
+    sortOrder: 'newest',
+  });
 }
 
 test.each([
@@ -69,7 +73,10 @@ test.each([
 });
 
 test('a pasted page of distinct words finds its note', async () => {
-  const page = Array.from({ length: 2000 }, (_, index) => `paragraph${index}`).join(' ');
+  const page = Array.from(
+    { length: 2000 },
+    (_, index) => `paragraph${index}`,
+  ).join(' ');
   expect(await searchBody(page, page)).toHaveLength(1);
 });
 
@@ -83,7 +90,9 @@ describe('the snippet', () => {
     ['surrogate pairs', '🧬 '],
   ])('shows a match that follows %s', async (_name, filler) => {
     const [note] = await searchBody(filler.repeat(5000) + ENDING, 'mitoch');
-    expect(note?.snippet).toBe('…pyruvate then moves into the Mitochondria, and on.');
+    expect(note?.snippet).toBe(
+      '…pyruvate then moves into the Mitochondria, and on.',
+    );
   });
 
   test('starts at the body if only the title matches', async () => {

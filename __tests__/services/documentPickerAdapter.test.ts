@@ -2,12 +2,17 @@ import { moveFile, unlink } from '@dr.pogodin/react-native-fs';
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { createDocumentPickerAdapter } from '../../src/services/documentPicker/documentPickerAdapter';
 
-jest.mock('@dr.pogodin/react-native-fs', () => ({ moveFile: jest.fn(), unlink: jest.fn() }));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  moveFile: jest.fn(),
+  unlink: jest.fn(),
+}));
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: (error: object) => 'code' in error,
   keepLocalCopy: jest.fn(),
-  pick: jest.fn(() => Promise.resolve([{ uri: 'content://files/7', size: 4096 }])),
+  pick: jest.fn(() =>
+    Promise.resolve([{ uri: 'content://files/7', size: 4096 }]),
+  ),
 }));
 
 const sourceUri = 'content://files/7';
@@ -15,7 +20,15 @@ const { pickFile } = createDocumentPickerAdapter();
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.mocked(keepLocalCopy).mockResolvedValue([{ status: 'success', sourceUri, localUri: 'file:///my%20cache/uuid/document' }]);
+  jest
+    .mocked(keepLocalCopy)
+    .mockResolvedValue([
+      {
+        status: 'success',
+        sourceUri,
+        localUri: 'file:///my%20cache/uuid/document',
+      },
+    ]);
 });
 
 async function saveSelectedFile() {
@@ -35,7 +48,10 @@ test('the size is known before anything is copied', async () => {
 
 test('the copy is moved from its decoded path', async () => {
   await saveSelectedFile();
-  expect(moveFile).toHaveBeenCalledWith('/my cache/uuid/document', '/cache/restore.sqlite');
+  expect(moveFile).toHaveBeenCalledWith(
+    '/my cache/uuid/document',
+    '/cache/restore.sqlite',
+  );
 });
 
 test('the intermediate directory is removed even if the move fails', async () => {
@@ -45,6 +61,10 @@ test('the intermediate directory is removed even if the move fails', async () =>
 });
 
 test('a failed copy rejects', async () => {
-  jest.mocked(keepLocalCopy).mockResolvedValue([{ status: 'error', sourceUri, copyError: 'No data was copied' }]);
+  jest
+    .mocked(keepLocalCopy)
+    .mockResolvedValue([
+      { status: 'error', sourceUri, copyError: 'No data was copied' },
+    ]);
   await expect(saveSelectedFile()).rejects.toThrow('could not copy');
 });

@@ -36,7 +36,9 @@ function getMatchContext(precedingText: string): string {
   if (precedingText.length <= maxLength) {
     return precedingText;
   }
-  const context = precedingText.slice(-maxLength).replace(LEADING_LOW_SURROGATE, '');
+  const context = precedingText
+    .slice(-maxLength)
+    .replace(LEADING_LOW_SURROGATE, '');
   return `…${context.slice(context.indexOf(' ') + 1)}`;
 }
 
