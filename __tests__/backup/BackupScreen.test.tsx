@@ -62,7 +62,7 @@ describe('backing up as a lapsed user', () => {
 
   test('shows the date of the backup', async () => {
     await pressButton('Back up now');
-    expect(screen.getByText(/^Today at /)).toBeOnTheScreen();
+    expect(screen.getByText('Today')).toBeOnTheScreen();
   });
 
   test('records no backup if the share sheet is dismissed', async () => {

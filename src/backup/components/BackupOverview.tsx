@@ -10,7 +10,7 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { formatDay, formatTime } from '../../i18n/format';
+import { formatDay } from '../../i18n/format';
 import { selectSettings } from '../../settings/settingsSlice';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
@@ -22,10 +22,7 @@ export function BackupOverview(): ReactNode {
   const { lastBackupAt } = useAppSelector(selectSettings);
   const librarySize = useLibrarySize();
   const statusText = lastBackupAt
-    ? t('backup.lastBackupTime', {
-        day: formatDay(lastBackupAt),
-        time: formatTime(lastBackupAt),
-      })
+    ? formatDay(lastBackupAt)
     : t('backup.noBackup');
   const contentsText = librarySize
     ? t('backup.contents', {
@@ -61,6 +58,7 @@ export function BackupOverview(): ReactNode {
         </Text>
       </Card>
       <Card style={styles.details}>
+{!librarySize?.isEmpty && (<>
         <ListRow
           icon={LibraryBig}
           title={contentsText}
@@ -71,6 +69,7 @@ export function BackupOverview(): ReactNode {
           title={t('backup.privacyTitle')}
           subtitle={t('backup.privacyHint')}
         />
+</>)}
         <ListRow
           icon={CopyPlus}
           title={t('backup.restoreTitle')}

@@ -2,7 +2,6 @@ export const backup = {
   title: 'Back up and restore',
   noBackup: 'No backup yet',
   lastBackup: 'Last backup',
-  lastBackupTime: '{{day}} at {{time}}',
   description:
     'Save your library as one file and keep it somewhere other than this phone.',
   emptyDescription:
@@ -14,7 +13,7 @@ export const backup = {
   contentsHint: 'Unsaved drafts are not included.',
   restoreTitle: 'Restoring only adds',
   restoreHint:
-    'Notes on this phone are never replaced. Files up to {{sizeLimitGb}} GB.',
+    'It never replaces the notes on this phone. A backup can be up to {{sizeLimitGb}} GB.',
   privacyTitle: 'Keep the file private',
   privacyHint: 'Anyone who has it can read your notes.',
   backUp: 'Back up now',
@@ -41,7 +40,7 @@ export const backup = {
   },
   review: {
     title: 'Restore this backup?',
-    message: 'Nothing on this phone is replaced. It adds:',
+    message: 'Your current notes stay as they are. The backup adds:',
     confirm: 'Restore',
     conflictCount_one: '{{count, number}} other version of a note',
     conflictCount_other: '{{count, number}} other versions of notes',
