@@ -27,3 +27,9 @@ export function findNoteMatches(
     ? phraseMatches
     : collectMatches(findMatchRanges);
 }
+
+export function isMatchInChunk(match: NoteMatch, chunk: TextRange): boolean {
+  return (
+    match.field === 'body' && match.start < chunk.end && match.end > chunk.start
+  );
+}

@@ -25,6 +25,7 @@ function MatchCount({
   find: { matches, activeMatch },
 }: FindBarProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const label = activeMatch
     ? t('library.find.position', {
         position: matches.indexOf(activeMatch) + 1,
@@ -36,7 +37,9 @@ function MatchCount({
     <Text
       variant="secondary"
       color="onSurfaceVariant"
+      align="right"
       maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      style={styles.count}
     >
       {label}
     </Text>
@@ -94,8 +97,10 @@ const useStyles = createStyleHook(palette => ({
     borderRadius: radius.full,
     backgroundColor: palette.surfaceContainer,
   },
+  count: { flexShrink: 1 },
   input: {
-    flex: 1,
+    flexGrow: 1,
+    width: size.touchTarget,
     minHeight: size.touchTarget + spacing.xs,
     marginEnd: spacing.sm,
   },

@@ -5,10 +5,12 @@ import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
 import { LapsedNotice } from '../../subscription/components/LapsedNotice';
 import { spacing } from '../../theme';
+import { isRightToLeftParagraph } from '../../utils/textDirection';
 import { formatNoteTimestamp } from '../noteLabels';
 import type { Note } from '../types';
 import { Highlights, type HighlightRange } from './Highlights';
 import { NoteBadges } from './NoteBadges';
+import { NOTE_HORIZONTAL_PADDING } from './NoteChunkRow';
 import { useFolderName } from './useFolderName';
 
 interface NoteHeadingProps {
@@ -24,7 +26,12 @@ export function NoteHeading({
   return (
     <View style={styles.heading}>
       <LapsedNotice style={styles.notice} />
-      <Text role="heading" variant="headline" selectable>
+      <Text
+        role="heading"
+        variant="headline"
+        align={isRightToLeftParagraph(note.title) ? 'right' : undefined}
+        selectable
+      >
         <Highlights text={note.title} ranges={titleRanges} />
       </Text>
       <Text variant="secondary" color="onSurfaceVariant" style={styles.date}>
@@ -40,7 +47,7 @@ export function NoteHeading({
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: spacing.xxl },
+  heading: { paddingHorizontal: NOTE_HORIZONTAL_PADDING },
   notice: { marginHorizontal: -spacing.sm, marginBottom: spacing.lg },
   date: { marginTop: spacing.xs, marginBottom: spacing.md },
 });
