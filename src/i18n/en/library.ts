@@ -61,7 +61,7 @@ export const library = {
   },
   missingNote: {
     title: 'Note not found',
-    message: 'It was deleted, or it was saved on another phone.',
+    message: 'It was deleted or is on another phone.',
     openLibrary: 'Open Library',
   },
   find: {

@@ -45,13 +45,13 @@ export function FolderList(): ReactNode {
       {folders.length === 0 ? (
         <NoFoldersCard />
       ) : (
-        <Card>
+        <Card style={styles.card}>
           {folders.map(folder => (
             <FolderRow key={folder.id} folder={folder} />
           ))}
         </Card>
       )}
-      <Card>
+      <Card style={styles.card}>
         <ListRow
           icon={Trash}
           title={t('library.recentlyDeleted.title')}
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.sm,
   },
+  card: { paddingVertical: spacing.xs },
   emptyCard: { alignItems: 'center', gap: spacing.xs, padding: spacing.xxxl },
   emptyTitle: { marginTop: spacing.md },
 });

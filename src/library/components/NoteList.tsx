@@ -16,7 +16,6 @@ const CONTENT_POSITION = { disabled: true };
 
 interface NoteListProps {
   notes: NoteSummary[];
-  /** The list scrolls to its top when this object changes. */
   query: NoteQuery;
   onEndReached: () => void;
 }
@@ -35,9 +34,10 @@ export function NoteList({
     [notes, query],
   );
 
+  const queryKey = JSON.stringify(query);
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
-  }, [query]);
+  }, [queryKey]);
 
   return (
     <>

@@ -1,11 +1,13 @@
-import { useAppSelector } from '../../store/hooks';
-import { selectIsInForeground } from '../../store/lifecycleSlice';
+import { useSyncExternalStore } from 'react';
+import { useServices } from '../../services/ServicesContext';
 
 /**
- * Returns a key for the local date, and renders the caller again when the app
- * returns to the foreground, so that "Today" does not outlast its day.
+ * Returns a key for the local date. It is read again when the app returns to
+ * the foreground, so that a "Today" label does not outlast its day.
  */
 export function useCurrentDay(): string {
-  useAppSelector(selectIsInForeground);
-  return new Date().toDateString();
+  const { device } = useServices();
+  return useSyncExternalStore(device.addForegroundListener, () =>
+    new Date().toDateString(),
+  );
 }
