@@ -50,6 +50,8 @@ export function BottomSheet({
           ref={sheetRef}
           accessible={false}
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enableContentPanningGesture={false}
           animationConfigs={ANIMATION_CONFIG}
           backgroundComponent={SheetBackground}

@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent, type ReactNode } from 'react';
+import { use, useEffect, useEffectEvent, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -25,6 +25,8 @@ export function Overlay({ onDismiss, children }: OverlayProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { device } = useServices();
+  // The portal host renders its children without keys and would reuse a closed sheet.
+  const overlayId = useId();
   const isFocused = useIsFocused();
   const registerOverlay = use(RegisterOverlayContext);
 
@@ -47,6 +49,7 @@ export function Overlay({ onDismiss, children }: OverlayProps): ReactNode {
   return (
     <Portal>
       <Animated.View
+        key={overlayId}
         aria-modal
         onAccessibilityEscape={onDismiss}
         entering={FadeIn.duration(motion.shortMs)}
