@@ -8,7 +8,7 @@ import type { RecognizedLine } from '../../src/scan/readingOrder';
 
 // In line heights.
 const MAX_WORD_GAP = 1.5;
-const MISREAD_BULLET = /^[«»*+¢] /;
+const MISREAD_BULLET = /^[«»*+¢©®] /;
 
 function createLine(
   words: NonEmptyArray<Word>,

@@ -46,7 +46,7 @@ function mergeLabelColumns(columns: Box[][]): Box[][] {
 
 function splitColumns(boxes: Box[], depth: number): Block[] {
   const columns = groupByColumn(boxes, projectColumns(boxes));
-  const table = columns.some(isLabelColumn) && findTable(boxes);
+  const table = findTable(boxes);
   return table
     ? splitAroundTable(boxes, table, depth)
     : mergeLabelColumns(columns).flatMap(column => splitRegion(column, depth));

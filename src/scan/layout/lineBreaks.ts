@@ -19,6 +19,14 @@ export interface TextLine {
   breakAfter: 'wrap' | 'line' | 'paragraph' | 'interruption';
 }
 
+interface LineEnd {
+  line: Box;
+  next: Box | undefined;
+  isFull: boolean;
+  /** The line is full and stops in mid-sentence. */
+  isCertainWrap: boolean;
+}
+
 // In line heights.
 const MIN_INDENT_WIDTH = 0.6;
 // A ragged margin is uneven, and character widths are estimates.
@@ -28,23 +36,26 @@ const MARGIN_NEIGHBOR_COUNT = 2;
 const MAX_VERSE_LENGTH = 55;
 const MIN_PROSE_WRAP_FRACTION = 0.3;
 
-/** True if the first word of the next line would not have fitted on `line`. */
-function reachesMargin(line: Box, index: number, lines: Box[]): boolean {
-  const nextText = lines[index + 1]?.text ?? '';
-  // The lines below a figure are wider than those beside it.
-  const ignoresLinesBelow =
-    index >= MARGIN_NEIGHBOR_COUNT && startsWithLowercase(nextText);
-  const neighbors = lines.slice(
-    Math.max(index - MARGIN_NEIGHBOR_COUNT, 0),
-    index + 1 + (ignoresLinesBelow ? 0 : MARGIN_NEIGHBOR_COUNT),
-  );
-  const margin = Math.max(...neighbors.map(neighbor => neighbor.right));
+/** True if the first word of `nextText` would not have fitted between `line` and `margin`. */
+function reachesMargin(line: Box, nextText: string, margin: number): boolean {
   const [nextWord = ''] = nextText.split(' ', 1);
   const wordLength = isUnspacedCharacter(nextText.charAt(0))
     ? 0
     : nextWord.length;
-  const spareLength = (margin - line.right) / getCharacterWidth(line);
+  const spareLength = Math.abs(margin - line.right) / getCharacterWidth(line);
   return spareLength < wordLength + MARGIN_TOLERANCE_IN_CHARACTERS;
+}
+
+function getLocalMargin(lines: Box[], index: number): number {
+  // The lines below a figure are wider than those beside it.
+  const ignoresLinesBelow =
+    index >= MARGIN_NEIGHBOR_COUNT &&
+    startsWithLowercase(lines[index + 1]?.text ?? '');
+  const neighbors = lines.slice(
+    Math.max(index - MARGIN_NEIGHBOR_COUNT, 0),
+    index + 1 + (ignoresLinesBelow ? 0 : MARGIN_NEIGHBOR_COUNT),
+  );
+  return Math.max(...neighbors.map(neighbor => neighbor.right));
 }
 
 function breaksInMidSentence(text: string, nextText: string): boolean {
@@ -59,10 +70,14 @@ function breaksInMidSentence(text: string, nextText: string): boolean {
 }
 
 function canWrap(line: Box, next: Box): boolean {
+  // A tab separates cells, unless it is one wide gap in a running sentence.
+  const tabbedLineCount = [line, next].filter(({ text }) =>
+    text.includes('\t'),
+  ).length;
   return (
     !startsWithListMarker(next.text) &&
     !(isFormula(line.text) && isFormula(next.text)) &&
-    !`${line.text}${next.text}`.includes('\t')
+    tabbedLineCount <= (startsWithLowercase(next.text) ? 1 : 0)
   );
 }
 
@@ -76,11 +91,14 @@ function isIndented(line: Box, previous: Box, next = previous): boolean {
   );
 }
 
-/** Decides which of the line breaks in a paragraph were made by the author. */
-export function classifyLineBreaks(lines: Box[]): TextLine[] {
-  const breaks = lines.map((line, index) => {
+function measureLineEnds(lines: Box[]): LineEnd[] {
+  return lines.map((line, index) => {
     const next = lines[index + 1];
-    const isFull = reachesMargin(line, index, lines);
+    const isFull = reachesMargin(
+      line,
+      next?.text ?? '',
+      getLocalMargin(lines, index),
+    );
     const isCertainWrap =
       isFull &&
       next !== undefined &&
@@ -88,21 +106,45 @@ export function classifyLineBreaks(lines: Box[]): TextLine[] {
       breaksInMidSentence(line.text, next.text);
     return { line, next, isFull, isCertainWrap };
   });
-  // In a poem or on a slide, even the longest line is followed by a capital.
+}
+
+/**
+ * A full line is not always wrapped: some line of a poem or a slide is the
+ * longest. It is wrapped in prose, and at the margin where other text wraps.
+ */
+function classifyLineEnds(lineEnds: LineEnd[], wrapMargin: number): TextLine[] {
   const isProse =
-    getFraction(breaks, ({ isCertainWrap }) => isCertainWrap) >=
+    getFraction(lineEnds, ({ isCertainWrap }) => isCertainWrap) >=
     MIN_PROSE_WRAP_FRACTION;
 
-  return breaks.map(({ line, next, isFull, isCertainWrap }, index) => {
+  return lineEnds.map(({ line, next, isFull, isCertainWrap }, index) => {
     const { text } = line;
-    if (!next || isIndented(next, line, lines[index + 2])) {
+    if (!next || isIndented(next, line, lineEnds[index + 1]?.next)) {
       const isInterrupted =
         endsWithHyphen(text) || (isProse && breaksInMidSentence(text, ''));
       return { text, breakAfter: isInterrupted ? 'interruption' : 'paragraph' };
     }
+    const isAtWrapMargin =
+      !isShortText(text) && reachesMargin(line, next.text, wrapMargin);
     const isWrapped =
       isCertainWrap ||
-      (canWrap(line, next) && ((isFull && isProse) || endsWithHyphen(text)));
-    return { text, breakAfter: isWrapped ? 'wrap' : 'line' };
+      endsWithHyphen(text) ||
+      (isFull && (isProse || isAtWrapMargin));
+    return {
+      text,
+      breakAfter: isWrapped && canWrap(line, next) ? 'wrap' : 'line',
+    };
   });
+}
+
+/** Decides which line breaks in the paragraphs of one text block were made by the author. */
+export function classifyLineBreaks(paragraphs: Box[][]): TextLine[] {
+  const paragraphLineEnds = paragraphs.map(measureLineEnds);
+  const certainWraps = paragraphLineEnds
+    .flat()
+    .filter(({ isCertainWrap }) => isCertainWrap);
+  const wrapMargin = Math.max(...certainWraps.map(({ line }) => line.right));
+  return paragraphLineEnds.flatMap(lineEnds =>
+    classifyLineEnds(lineEnds, wrapMargin),
+  );
 }

@@ -51,7 +51,7 @@ export function composePageText(lines: RecognizedLine[]): string {
   ).flatMap(block =>
     block.kind === 'table'
       ? formatTable(block.rows, compounds)
-      : splitIntoParagraphs(block.rows).flatMap(classifyLineBreaks),
+      : classifyLineBreaks(splitIntoParagraphs(block.rows)),
   );
   return splitIntoGroups(
     textLines,

@@ -35,18 +35,18 @@ export function isLabelColumn(boxes: Box[]): boolean {
   );
 }
 
-/** A grid starts at a row with a gutter and ends at a wide gap or a row that merges two of its columns. */
+/** A grid is a run of close rows in which no cell spans two cells of another row. */
 function splitIntoGrids(rows: Row[]): Row[][] {
   const maxGap = MAX_ROW_GAP * getMedianHeight(rows.flat());
   let columns = projectColumns(rows[0] ?? []);
   return splitIntoGroups(rows, (row, grid) => {
+    const rowColumns = projectColumns(row);
     const mergedColumns = projectColumns(row, columns);
-    const gap = getVerticalGap(getLastItem(grid)[0], row[0]);
     const isBoundary =
       !hasGutter(columns) ||
-      mergedColumns.length < columns.length ||
-      gap > maxGap;
-    columns = isBoundary ? projectColumns(row) : mergedColumns;
+      mergedColumns.length < Math.max(columns.length, rowColumns.length) ||
+      getVerticalGap(getLastItem(grid)[0], row[0]) > maxGap;
+    columns = isBoundary ? rowColumns : mergedColumns;
     return isBoundary;
   });
 }

@@ -10,6 +10,7 @@ const CJK_ENUMERATOR = /^（?[\d０-９一二三四五六七八九十]{1,3}[、�
 const SENTENCE_END = /[.!?:。！？：؟।]["'”’»)」』）]*$/;
 // Hebrew, Arabic, Syriac and Thaana, with their presentation forms.
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u07bf\ufb1d-\ufdff\ufe70-\ufefc]/;
+const HANGUL_SYLLABLE = /[가-힣]/;
 const NUMBER = /^[\d\s.,:/%()+−–$€£¥-]+$/;
 
 export function isBulletedItem(text: string): boolean {
@@ -40,12 +41,16 @@ export function isNumber(text: string): boolean {
   return NUMBER.test(text);
 }
 
+function isFullWidth(character: string): boolean {
+  return isUnspacedCharacter(character) || HANGUL_SYLLABLE.test(character);
+}
+
 /** True if `text` is too short for a line of prose. Full-width characters count twice. */
 export function isShortText(text: string): boolean {
   const spareLength = MAX_SHORT_TEXT_LENGTH - text.length;
   return (
     spareLength >= 0 &&
-    Array.from(text).filter(isUnspacedCharacter).length <= spareLength
+    Array.from(text).filter(isFullWidth).length <= spareLength
   );
 }
 
