@@ -19,7 +19,7 @@ test('an imported page is read column by column, in paragraphs', async ({
     expect.stringMatching(/^Cellular .* in the mitochondria, .* is made\.$/),
     expect.stringMatching(/^Muscle cells .* from the blood\.$/),
     'Without oxygen',
-    expect.stringMatching(/^When oxygen .* fermentation\. .* of glucose\.$/),
+    expect.stringMatching(/^Once oxygen .* fermentation\. .* of glucose\.$/),
     'The three stages',
   ]);
 });

@@ -87,6 +87,17 @@ test('separates a heading in a larger font from its paragraph', () => {
   );
 });
 
+test('keeps a short heading apart from the narrow column below it', () => {
+  const text = composeText(
+    'Where it happens',
+    'Respiration releases the',
+    'energy that is stored in',
+    'glucose.',
+  );
+
+  expect(text).toMatch(/^Where it happens\nRespiration releases the energy/);
+});
+
 test('continues a sentence in the next column', () => {
   const text = composeText(
     'Rivers carry sediment from the   it wherever the current slows',

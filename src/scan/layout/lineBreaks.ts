@@ -126,10 +126,12 @@ function classifyLineEnds(lineEnds: LineEnd[], wrapMargin: number): TextLine[] {
     }
     const isAtWrapMargin =
       !isShortText(text) && reachesMargin(line, next.text, wrapMargin);
+    const isHeading =
+      index === 0 && isShortText(text) && !startsWithLowercase(next.text);
     const isWrapped =
       isCertainWrap ||
       endsWithHyphen(text) ||
-      (isFull && (isProse || isAtWrapMargin));
+      (isFull && !isHeading && (isProse || isAtWrapMargin));
     return {
       text,
       breakAfter: isWrapped && canWrap(line, next) ? 'wrap' : 'line',
