@@ -1,0 +1,2 @@
+export { createBrowserServices } from './browserServices';
+export { PreviewFrame } from './PreviewFrame';
