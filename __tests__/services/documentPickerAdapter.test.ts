@@ -20,15 +20,13 @@ const { pickFile } = createDocumentPickerAdapter();
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest
-    .mocked(keepLocalCopy)
-    .mockResolvedValue([
-      {
-        status: 'success',
-        sourceUri,
-        localUri: 'file:///my%20cache/uuid/document',
-      },
-    ]);
+  jest.mocked(keepLocalCopy).mockResolvedValue([
+    {
+      status: 'success',
+      sourceUri,
+      localUri: 'file:///my%20cache/uuid/document',
+    },
+  ]);
 });
 
 async function saveSelectedFile() {

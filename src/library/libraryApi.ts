@@ -145,13 +145,6 @@ export const {
   useGetNoteQuery,
   useCountNotesQuery,
   useListFoldersQuery,
-  useSaveNoteMutation,
-  useMoveNoteMutation,
-  useDeleteNoteMutation,
-  useRestoreNoteMutation,
-  usePurgeNoteMutation,
-  usePurgeDeletedNotesMutation,
   useCreateFolderMutation,
   useRenameFolderMutation,
-  useDeleteFolderMutation,
 } = libraryApi;

@@ -58,18 +58,20 @@ export function BackupOverview(): ReactNode {
         </Text>
       </Card>
       <Card style={styles.details}>
-{!librarySize?.isEmpty && (<>
-        <ListRow
-          icon={LibraryBig}
-          title={contentsText}
-          subtitle={t('backup.contentsHint')}
-        />
-        <ListRow
-          icon={LockOpen}
-          title={t('backup.privacyTitle')}
-          subtitle={t('backup.privacyHint')}
-        />
-</>)}
+        {!librarySize?.isEmpty && (
+          <>
+            <ListRow
+              icon={LibraryBig}
+              title={contentsText}
+              subtitle={t('backup.contentsHint')}
+            />
+            <ListRow
+              icon={LockOpen}
+              title={t('backup.privacyTitle')}
+              subtitle={t('backup.privacyHint')}
+            />
+          </>
+        )}
         <ListRow
           icon={CopyPlus}
           title={t('backup.restoreTitle')}
