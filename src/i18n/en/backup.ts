@@ -13,7 +13,7 @@ export const backup = {
   contentsHint: 'Unsaved drafts are not included.',
   restoreTitle: 'Restoring only adds',
   restoreHint:
-    'It never replaces the notes on this phone. A backup can be up to {{sizeLimitGb}} GB.',
+    'It never replaces the notes on this phone. A backup can be up to {{sizeLimitGb}}\u00a0GB.',
   privacyTitle: 'Keep the file private',
   privacyHint: 'Anyone who has it can read your notes.',
   backUp: 'Back up now',
