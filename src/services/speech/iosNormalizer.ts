@@ -1,22 +1,34 @@
 import { joinWords } from '../../utils/text';
 import { splitTextIntoChunks } from '../../utils/textChunks';
-import type { ResultNormalizer } from './resultNormalizer';
+import type { NativeResult, ResultNormalizer } from './resultNormalizer';
 import type { SpeechResult } from './types';
-import {
-  findRetainedEnding,
-  isCumulative,
-  isReset,
-  type Hypothesis,
-} from './utteranceBoundary';
-import { findPrefixEnd, splitWords } from './wordAlignment';
+import { classifyResult } from './utteranceBoundary';
+import { findPrefixEnd, hasNewWord } from './wordAlignment';
 
 const UTTERANCE_PAUSE_MS = 4000;
 const MAX_PARTIAL_LENGTH = 400;
-/** The end of a long hypothesis stays partial, because it may still be revised. */
+/** The end of a long result stays partial, because it may still be revised. */
 const REVISABLE_LENGTH = 120;
 
-function createHypothesis(text: string, isFinal: boolean): Hypothesis {
-  return { text, words: splitWords(text), isFinal };
+/** Returns the beginning of `openText` that becomes final: up to a long pause, or enough to bound the rest. */
+function findStableText(
+  previousOpenText: string,
+  openText: string,
+  pauseMs: number,
+): string {
+  const pauseIndex =
+    pauseMs >= UTTERANCE_PAUSE_MS
+      ? findPrefixEnd(previousOpenText, openText)
+      : 0;
+  if (pauseIndex > 0 && pauseIndex < openText.length) {
+    return openText.slice(0, pauseIndex);
+  }
+  if (openText.length <= MAX_PARTIAL_LENGTH) {
+    return '';
+  }
+  return (
+    splitTextIntoChunks(openText, openText.length - REVISABLE_LENGTH)[0] ?? ''
+  );
 }
 
 /**
@@ -25,82 +37,51 @@ function createHypothesis(text: string, isFinal: boolean): Hypothesis {
  * final only when the next result shows that it has ended.
  */
 export function createIosNormalizer(): ResultNormalizer {
-  let previous = createHypothesis('', false);
-  let lastWordAtMs = Infinity;
+  let previous: NativeResult = { text: '', isFinal: false, atMs: 0 };
+  let lastWordAtMs: number | undefined;
   /** The text of this run before `previous`. */
   let earlierText = '';
-  /** The beginning of `previous.text` that is already emitted as final. */
-  let finalPrefix = '';
+  /** The length of the beginning of `previous.text` that was emitted as final. */
+  let finalLength = 0;
 
-  /** Returns the part of `next` that is already final, or null if `next` is unrelated to `previous`. */
-  function findFinalPrefix(next: Hypothesis, pauseMs: number): string | null {
-    if (!previous.isFinal) {
-      return isReset(previous, next, pauseMs) ? null : finalPrefix;
-    }
-    if (isCumulative(previous, next)) {
-      return finalPrefix;
-    }
-    if (earlierText !== '' && next.text.length > earlierText.length) {
-      const runText = joinWords(earlierText, previous.text);
-      if (isCumulative(createHypothesis(runText, true), next)) {
-        const prefix = joinWords(earlierText, finalPrefix);
-        earlierText = '';
-        return prefix;
-      }
-    }
-    return null;
-  }
-
-  /** Returns the offset up to which `text`, a continuation of `previous`, becomes final. */
-  function findFinalEnd(
-    text: string,
-    startIndex: number,
-    pauseMs: number,
-  ): number {
-    const pauseIndex =
-      pauseMs >= UTTERANCE_PAUSE_MS
-        ? findPrefixEnd(previous.text, text)
-        : text.length;
-    if (pauseIndex > startIndex && pauseIndex < text.length) {
-      return pauseIndex;
-    }
-    const openText = text.slice(startIndex);
-    if (openText.length <= MAX_PARTIAL_LENGTH) {
-      return startIndex;
-    }
-    const [stableText = ''] = splitTextIntoChunks(
-      openText,
-      openText.length - REVISABLE_LENGTH,
-    );
-    return startIndex + stableText.length;
-  }
-
-  return ({ text, isFinal, atMs }) => {
-    if (text === '') {
-      previous.isFinal ||= isFinal;
+  return next => {
+    if (next.text === '') {
+      previous = { ...previous, isFinal: previous.isFinal || next.isFinal };
       return [];
     }
-    const next = createHypothesis(text, isFinal);
-    const pauseMs = atMs - lastWordAtMs;
-    const retainedEnding = findRetainedEnding(previous, next, pauseMs);
-    const prefix = retainedEnding ? null : findFinalPrefix(next, pauseMs);
-    let finalText: string;
-    if (prefix === null) {
-      finalText = previous.text.slice(finalPrefix.length);
+    const pauseMs = next.atMs - (lastWordAtMs ?? next.atMs);
+    const relation = classifyResult(previous, next, { earlierText, pauseMs });
+    const previousOpenText = previous.text.slice(finalLength);
+    let finalText = previousOpenText;
+
+    if (relation.type === 'newUtterance') {
       earlierText = joinWords(earlierText, previous.text);
-      finalPrefix = retainedEnding;
+      finalLength = relation.repeatedLength;
     } else {
-      const startIndex = findPrefixEnd(prefix, text);
-      finalPrefix = text.slice(0, findFinalEnd(text, startIndex, pauseMs));
-      finalText = finalPrefix.slice(startIndex);
+      let finalPrefix = previous.text.slice(0, finalLength);
+      if (relation.type === 'wholeRun') {
+        finalPrefix = joinWords(earlierText, finalPrefix);
+        earlierText = '';
+      }
+      const openIndex = findPrefixEnd(finalPrefix, next.text);
+      finalText = findStableText(
+        previousOpenText,
+        next.text.slice(openIndex),
+        pauseMs,
+      );
+      finalLength = openIndex + finalText.length;
     }
-    if (prefix === null || next.words.length !== previous.words.length) {
-      lastWordAtMs = atMs;
+
+    if (
+      relation.type === 'newUtterance' ||
+      hasNewWord(previous.text, next.text)
+    ) {
+      lastWordAtMs = next.atMs;
     }
     previous = next;
     const results: SpeechResult[] = [
       { type: 'final', text: finalText.trim() },
-      { type: 'partial', text: text.slice(finalPrefix.length).trim() },
+      { type: 'partial', text: next.text.slice(finalLength).trim() },
     ];
     return results.filter(result => result.text !== '');
   };

@@ -1,7 +1,14 @@
-import { alignPrefix, countOverlap, type Word } from './wordAlignment';
+import { joinWords } from '../../utils/text';
+import type { NativeResult } from './resultNormalizer';
+import {
+  alignPrefix,
+  countOverlap,
+  splitWords,
+  type Word,
+} from './wordAlignment';
 
 /** One result of Apple's recognizer. */
-export interface Hypothesis {
+interface Hypothesis {
   text: string;
   words: Word[];
   isFinal: boolean;
@@ -15,6 +22,12 @@ const PHRASE_WORD_COUNT = 5;
 const SENTENCE_WORD_COUNT = 8;
 /** A number in digits is about this many times shorter than in words. */
 const LETTERS_PER_DIGIT = 8;
+/** A common beginning of this length proves a continuation, so hours of cumulative text need no alignment. */
+const CONCLUSIVE_PREFIX_LENGTH = 200;
+
+function createHypothesis(text: string, isFinal: boolean): Hypothesis {
+  return { text, words: splitWords(text), isFinal };
+}
 
 function estimateSpokenLength({ words }: Hypothesis): number {
   const characters = words.map(word => word.key).join('');
@@ -23,7 +36,7 @@ function estimateSpokenLength({ words }: Hypothesis): number {
 }
 
 /** Whether `next` starts with the text of `final`, as opposed to a speaker who repeats its words. */
-export function isCumulative(final: Hypothesis, next: Hypothesis): boolean {
+function isCumulative(final: Hypothesis, next: Hypothesis): boolean {
   const { wordCount, similarity } = alignPrefix(final.words, next.words);
   const lastWord = next.words[wordCount - 1];
   const isLong = final.words.length > MAX_OPENING_WORD_COUNT;
@@ -48,7 +61,7 @@ export function isCumulative(final: Hypothesis, next: Hypothesis): boolean {
 }
 
 /** Whether the recognizer discarded `partial` without a final result, as opposed to revising it. */
-export function isReset(
+function isReset(
   partial: Hypothesis,
   next: Hypothesis,
   pauseMs: number,
@@ -77,22 +90,57 @@ export function isReset(
   return partial.words.length >= 3 && similarity <= 0.25 && !isFormattedNumber;
 }
 
-/** If `next` lost the beginning of `previous` in mid-utterance but kept its end, returns that end; otherwise "". */
-export function findRetainedEnding(
-  previous: Hypothesis,
-  next: Hypothesis,
-  pauseMs: number,
-): string {
+/** If `next` lost the beginning of `partial` but kept its end, returns the length of that end; otherwise 0. */
+function measureRetainedEnding(partial: Hypothesis, next: Hypothesis): number {
+  const retainedCount = countOverlap(partial.words, next.words);
+  const droppedCount = partial.words.length - retainedCount;
+  return retainedCount >= 2 &&
+    droppedCount >= 4 &&
+    next.words.length < partial.words.length
+    ? (next.words[retainedCount - 1]?.endIndex ?? 0)
+    : 0;
+}
+
+type ResultRelation =
+  /** Revises or extends the previous result. */
+  | { type: 'continuation' }
+  /** Starts with the earlier utterances of the run, followed by the previous result. */
+  | { type: 'wholeRun' }
+  /** Its first `repeatedLength` characters repeat the end of the previous result. */
+  | { type: 'newUtterance'; repeatedLength: number };
+
+/** `earlierText` is the run's text before `previous`; `pauseMs` is the time since the last new word. */
+export function classifyResult(
+  previous: NativeResult,
+  next: NativeResult,
+  { earlierText, pauseMs }: { earlierText: string; pauseMs: number },
+): ResultRelation {
+  const prefix = previous.text.slice(0, CONCLUSIVE_PREFIX_LENGTH);
   if (
-    previous.isFinal ||
-    pauseMs >= MIN_RESET_PAUSE_MS ||
-    next.words.length >= previous.words.length
+    prefix.length === CONCLUSIVE_PREFIX_LENGTH &&
+    next.text.startsWith(prefix)
   ) {
-    return '';
+    return { type: 'continuation' };
   }
-  const retainedCount = countOverlap(previous.words, next.words);
-  const droppedCount = previous.words.length - retainedCount;
-  return retainedCount >= 2 && droppedCount >= 4
-    ? next.text.slice(0, next.words[retainedCount - 1]?.endIndex)
-    : '';
+  const before = createHypothesis(previous.text, previous.isFinal);
+  const after = createHypothesis(next.text, next.isFinal);
+  if (!previous.isFinal) {
+    const repeatedLength =
+      pauseMs < MIN_RESET_PAUSE_MS ? measureRetainedEnding(before, after) : 0;
+    return repeatedLength > 0 || isReset(before, after, pauseMs)
+      ? { type: 'newUtterance', repeatedLength }
+      : { type: 'continuation' };
+  }
+  if (isCumulative(before, after)) {
+    return { type: 'continuation' };
+  }
+  const isWholeRun =
+    next.text.length > earlierText.length &&
+    isCumulative(
+      createHypothesis(joinWords(earlierText, previous.text), true),
+      after,
+    );
+  return isWholeRun
+    ? { type: 'wholeRun' }
+    : { type: 'newUtterance', repeatedLength: 0 };
 }

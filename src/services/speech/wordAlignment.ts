@@ -15,6 +15,8 @@ const WORD = new RegExp(
 );
 /** Bounds the cost of an alignment, which is quadratic. */
 const MAX_ALIGNED_WORD_COUNT = 40;
+const ALIGNED_TEXT_LENGTH = 200;
+const MAX_WORD_LENGTH = 30;
 
 export function splitWords(text: string): Word[] {
   return Array.from(text.matchAll(WORD), match => ({
@@ -22,6 +24,18 @@ export function splitWords(text: string): Word[] {
     endIndex: match.index + match[0].length,
     hasPunctuation: match[2] !== '',
   }));
+}
+
+function getLastWord(text: string): string | undefined {
+  return splitWords(text.slice(-MAX_WORD_LENGTH)).at(-1)?.key;
+}
+
+/** False if `text` only repeats or punctuates `previousText`. Reads only the end of both. */
+export function hasNewWord(previousText: string, text: string): boolean {
+  return (
+    text.length > previousText.length + 1 ||
+    getLastWord(text) !== getLastWord(previousText)
+  );
 }
 
 /** Element N is the Levenshtein distance between `source` and the first N words of `target`. */
@@ -74,9 +88,11 @@ export function alignPrefix(prefix: Word[], words: Word[]): PrefixAlignment {
 
 /** Returns the offset in `text` at which `prefix`, or a revision of it, ends. */
 export function findPrefixEnd(prefix: string, text: string): number {
-  const words = splitWords(text);
-  const { wordCount } = alignPrefix(splitWords(prefix), words);
-  return words[wordCount - 1]?.endIndex ?? 0;
+  const beginning = prefix.slice(0, -ALIGNED_TEXT_LENGTH);
+  const offset = text.startsWith(beginning) ? beginning.length : 0;
+  const words = splitWords(text.slice(offset));
+  const { wordCount } = alignPrefix(splitWords(prefix.slice(offset)), words);
+  return offset + (words[wordCount - 1]?.endIndex ?? 0);
 }
 
 /** Counts the words that both end `left` and start `right`. */
