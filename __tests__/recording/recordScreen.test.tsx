@@ -38,6 +38,13 @@ test('a double tap on Start starts one recording', async () => {
   expect(speech.startedTags).toEqual(['en-US']);
 });
 
+test('the second tap of a double tap does not stop the recording', async () => {
+  const { speech } = await renderRecordScreen();
+  await pressButton('Start');
+  await pressButton('Stop');
+  expect(speech.isRunning()).toBe(true);
+});
+
 test('Start opens the Paywall when no free recording is left', async () => {
   const { speech } = await renderRecordScreen({ quota: { recordingsUsed: 3 } });
   await pressButton('Start');
@@ -50,6 +57,7 @@ test('Start opens the Paywall when no free recording is left', async () => {
 test('Stop without words stays on Record with a message', async () => {
   await renderRecordScreen();
   await pressButton('Start');
+  await advanceTime(1000);
   await pressButton('Stop');
   expect(screen.getByText('No words heard')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { BANNER_HEIGHT } from '../../dev/browser/frameSize';
 import { captureScreen, openPreview, pressButton, test } from '../preview';
 
 async function startRecording(page: Page, options: string) {
@@ -43,6 +44,16 @@ test('silence', async ({ page }) => {
   await captureWhenShown(page, 'Listening', 'record-silent');
   await pressButton(page, 'Stop');
   await captureWhenShown(page, 'No words heard', 'record-no-words');
+});
+
+test('landscape', async ({ page }) => {
+  const { width, height } = page.viewportSize()!;
+  await page.setViewportSize({
+    width: height - BANNER_HEIGHT,
+    height: width + BANNER_HEIGHT,
+  });
+  await startRecording(page, 'entitlement=none');
+  await captureWhenShown(page, 'three stages', 'record-landscape');
 });
 
 test('denied microphone', async ({ page }) => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { StackScreenProps } from '../navigation/types';
 import {
@@ -31,6 +32,7 @@ export function useRecordingRoute({
   const status = useAppSelector(selectRecordingStatus);
   const outcome = useAppSelector(selectRecordingOutcome);
   const leaveRequest = useLeaveConfirmation(status !== 'idle');
+  const isFocused = useIsFocused();
   const isMountedRef = useRef(false);
 
   const handleOutcome = useEffectEvent((result: RecordingOutcome) => {
@@ -45,11 +47,12 @@ export function useRecordingRoute({
     }
   });
 
+  // Stack actions apply to the top route, which can be the Paywall.
   useEffect(() => {
-    if (outcome) {
+    if (outcome && isFocused) {
       handleOutcome(outcome);
     }
-  }, [outcome]);
+  }, [isFocused, outcome]);
 
   useEffect(() => {
     isMountedRef.current = true;

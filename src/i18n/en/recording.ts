@@ -20,7 +20,7 @@ export const recording = {
   },
   ready: {
     title: 'Ready when you are',
-    message: 'Tap Start and your words appear here as you speak.',
+    message: 'Tap Start and your words will appear here while you speak.',
   },
   noWords: {
     title: 'No words heard',
@@ -46,7 +46,7 @@ export const recording = {
       'This phone has no offline speech language. Install or update Google’s speech services, then try again.',
   },
   pauseReason: {
-    interruption: 'Paused for a call or another app. Your text is safe.',
+    interruption: 'Paused for a call or app. Your text is safe.',
     transient:
       'Speech recognition stopped working. Your text is safe. Tap Resume to try again.',
     languageUnavailable:

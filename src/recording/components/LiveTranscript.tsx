@@ -1,7 +1,12 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { memo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+} from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -17,7 +22,11 @@ const FinishedParagraph = memo(function FinishedParagraph({
 }: {
   text: string;
 }): ReactNode {
-  return <Text variant="transcript">{text}</Text>;
+  return (
+    <Text variant="transcript" style={styles.paragraph}>
+      {text}
+    </Text>
+  );
 });
 
 /** The only component that renders on a partial result. */
@@ -88,10 +97,13 @@ export function LiveTranscript(): ReactNode {
         onLayout={handleResize}
         onContentSizeChange={handleResize}
       >
-        {paragraphs.map((text, index) => (
-          // eslint-disable-next-line @eslint-react/no-array-index-key -- Paragraphs are only appended.
-          <FinishedParagraph key={index} text={text} />
-        ))}
+        {/* A separate parent keeps the cost of a partial result independent of the paragraph count. */}
+        <View collapsable={false}>
+          {paragraphs.map((text, index) => (
+            // eslint-disable-next-line @eslint-react/no-array-index-key -- Paragraphs are only appended.
+            <FinishedParagraph key={index} text={text} />
+          ))}
+        </View>
         <LastParagraph />
       </ScrollView>
       {!isFollowing && (
@@ -121,6 +133,7 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.gutter,
     borderRadius: radius.largeCard,
   },
-  content: { gap: spacing.lg, padding: spacing.xl },
+  content: { padding: spacing.xl },
+  paragraph: { marginBottom: spacing.lg },
   jumpButton: { position: 'absolute', bottom: spacing.md, alignSelf: 'center' },
 });

@@ -2,7 +2,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -12,11 +12,14 @@ import {
   recordingPaused,
   recordingResumed,
   recordingStopped,
+  selectHasWords,
   selectRecordingStatus,
 } from '../recordingSlice';
 import { ControlButton } from './ControlButton';
 import { LevelMeter } from './LevelMeter';
 import { RecordingTimer } from './RecordingTimer';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 function PauseButton(): ReactNode {
   const { t } = useTranslation();
@@ -54,6 +57,22 @@ export function RecordingControls({
   const status = useAppSelector(selectRecordingStatus);
   const isIdle = status === 'idle';
   const isLandscape = width > height;
+  const hasWords = useAppSelector(selectHasWords);
+  const startPressedAtRef = useRef(-Infinity);
+
+  function handleStart(): void {
+    startPressedAtRef.current = performance.now();
+    onStart();
+  }
+
+  // Stop replaces Start, so it receives the second tap of a double tap.
+  function handleStop(): void {
+    const elapsedMs = performance.now() - startPressedAtRef.current;
+    if (hasWords || elapsedMs >= DOUBLE_TAP_INTERVAL_MS) {
+      dispatch(recordingStopped('user'));
+    }
+  }
+
   return (
     <View style={[styles.container, isLandscape && styles.landscape]}>
       {!isIdle && status !== 'paused' && <LevelMeter />}
@@ -66,7 +85,7 @@ export function RecordingControls({
           cornerRadius={isIdle ? undefined : radius.largeCard}
           background={isIdle ? 'primary' : 'error'}
           disabled={status === 'stopping'}
-          onPress={isIdle ? onStart : () => dispatch(recordingStopped('user'))}
+          onPress={isIdle ? handleStart : handleStop}
         >
           <Icon
             source={isIdle ? Mic : Square}
