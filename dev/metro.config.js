@@ -11,6 +11,8 @@ const servePackageFile = serveStatic(
 
 const config = getDefaultConfig(__dirname);
 
+config.watchFolders = [path.resolve(__dirname, '..')];
+
 config.server.enhanceMiddleware =
   metroMiddleware => (request, response, next) => {
     const middleware = SERVED_PACKAGE_URL.test(request.url)
