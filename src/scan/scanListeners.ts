@@ -26,6 +26,7 @@ import {
   scanWriteFinished,
   selectScan,
   selectScans,
+  type ScanAction,
 } from './scanSlice';
 
 const isScanChange = isAnyOf(
@@ -57,7 +58,7 @@ export function addScanListeners(startListening: StartListening): void {
   });
   startListening({
     matcher: isScanChange,
-    effect({ payload: { scanId } }, { dispatch, getState, extra }) {
+    effect({ payload: { scanId } }: ScanAction, { dispatch, getState, extra }) {
       const scan = selectScan(getState(), scanId);
       if (scan) {
         const isWritten = extra.draftRecords.writeRecord(

@@ -30,7 +30,9 @@ export interface UnfinishedScan {
 }
 
 type ScanState = Record<string, ScanEntry>;
-type ScanAction<Fields = unknown> = PayloadAction<{ scanId: string } & Fields>;
+export type ScanAction<Fields = unknown> = PayloadAction<
+  { scanId: string } & Fields
+>;
 
 export function createScanEntry(scan: Scan): ScanEntry {
   return {
