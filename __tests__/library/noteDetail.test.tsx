@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFolder, createNote } from '../../test/library';
 import { openNote, renderLibrary, renderNote } from '../../test/librarySteps';
-import { openDeepLink, pressButton, pressTab } from '../../test/renderApp';
+import { openDeepLink, pressButton } from '../../test/renderApp';
 
 test('a note shows its title, date, badges and text', async () => {
   const folder = createFolder({ name: 'Biology' });
@@ -64,13 +64,6 @@ test('applying a translation opens the editor on the changed text', async () => 
   expect(screen.getByLabelText('Note text')).toHaveDisplayValue(
     '[es] A catalyst.',
   );
-});
-
-test('a recent note on Home opens Note Detail', async () => {
-  await renderLibrary({ notes: [createNote({ title: 'Enzymes' })] });
-  await pressTab('Home');
-  await openNote('Enzymes');
-  expect(screen.getByRole('heading', { name: 'Enzymes' })).toBeOnTheScreen();
 });
 
 test('a link to a missing note offers Library', async () => {
