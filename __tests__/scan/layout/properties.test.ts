@@ -55,7 +55,7 @@ const irregularPageArbitrary: fc.Arbitrary<RecognizedLine[]> = fc.array(
 );
 
 function getSortedCharacters(text: string) {
-  return [...text.replace(/[\s\-‐\u00ad¬⸗]/g, '')].sort();
+  return [...text.replace(/[\s\-‐\u00ad¬⸗|]/g, '')].sort();
 }
 
 describe.each([
@@ -95,7 +95,7 @@ describe.each([
     );
   });
 
-  test('changes only whitespace and hyphens when it composes the text', () => {
+  test('changes only whitespace, hyphens and cell separators when it composes the text', () => {
     fc.assert(
       fc.property(pageArbitrary, lines => {
         expect(getSortedCharacters(composePageText(lines))).toEqual(

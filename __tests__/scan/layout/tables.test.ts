@@ -5,7 +5,7 @@ function composeLines(drawing: string) {
   return composePageText(parseLayout(drawing)).split(/\n+/);
 }
 
-test('reads a table by row, with tabs between cells', () => {
+test('reads a table by row', () => {
   const lines = composeLines(`
     der Fluss     the river
     das Ufer      the bank
@@ -13,9 +13,9 @@ test('reads a table by row, with tabs between cells', () => {
   `);
 
   expect(lines).toEqual([
-    'der Fluss\tthe river',
-    'das Ufer\tthe bank',
-    'die Quelle\tthe source',
+    'der Fluss | the river',
+    'das Ufer | the bank',
+    'die Quelle | the source',
   ]);
 });
 
@@ -27,9 +27,9 @@ test('keeps each value in its column when cells are empty', () => {
   `);
 
   expect(lines).toEqual([
-    '\tMonday\tTuesday',
-    '9:00\tBiology',
-    '11:00\t\tGeography',
+    '| Monday | Tuesday',
+    '9:00 | Biology |',
+    '11:00 |  | Geography',
   ]);
 });
 
@@ -41,8 +41,8 @@ test('joins the wrapped lines of a cell', () => {
   `);
 
   expect(lines).toEqual([
-    'Delta\tLand that a river builds where it meets the sea',
-    'Levee\tA raised bank',
+    'Delta | Land that a river builds where it meets the sea',
+    'Levee | A raised bank',
   ]);
 });
 
@@ -53,7 +53,7 @@ test('keeps a total out of the cell above it', () => {
                 43.50
   `);
 
-  expect(lines).toEqual(['Boots\t40.00', 'Notebook\t3.50', '43.50']);
+  expect(lines).toEqual(['Boots | 40.00', 'Notebook | 3.50', '43.50']);
 });
 
 test('keeps detached list markers with their items', () => {
@@ -63,8 +63,8 @@ test('keeps detached list markers with their items', () => {
   `);
 
   expect(lines).toEqual([
-    '1.\tStretch the tape across the stream.',
-    '2.\tMeasure the depth.',
+    '1. Stretch the tape across the stream.',
+    '2. Measure the depth.',
   ]);
 });
 
@@ -77,8 +77,8 @@ test('reads a list before the table beside it', () => {
   expect(lines).toEqual([
     '• The ford is widest',
     '• The weir is deepest',
-    'Ford\t11.5',
-    'Weir\t9.1',
+    'Ford | 11.5',
+    'Weir | 9.1',
   ]);
 });
 
@@ -94,8 +94,8 @@ test('reads columns before a table that shares their gutter', () => {
   expect(lines).toEqual([
     'Rivers carry sediment from the mountains to the nearest sea.',
     'A delta grows where the river delivers more than waves take.',
-    'Site\tWidth\tDepth\tSpeed',
-    'Ford\t11.5\t0.20\t0.74',
+    'Site | Width | Depth | Speed',
+    'Ford | 11.5 | 0.20 | 0.74',
   ]);
 });
 
@@ -121,5 +121,5 @@ test('reads the cells of a right-to-left table from the right', () => {
     1850      دجلة
   `);
 
-  expect(lines).toEqual(['النيل\t6650', 'دجلة\t1850']);
+  expect(lines).toEqual(['النيل | 6650', 'دجلة | 1850']);
 });
