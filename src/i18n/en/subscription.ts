@@ -54,7 +54,7 @@ export const subscription = {
   },
   verification: {
     title: 'Checking your subscription',
-    message: 'You can carry on as soon as the store answers.',
+    message: 'This only takes a few seconds.',
   },
   activated: 'Sayleaf Pro is active.',
   outcomes: {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
-import { spacing } from '../../theme';
+import { BAR_MAX_FONT_SCALE, spacing } from '../../theme';
 import type { GatedAction } from '../access';
 
 interface PaywallHeadingProps {
@@ -20,7 +20,12 @@ export function PaywallHeading({
     <View style={styles.heading}>
       {hasLogo && <Logo size={64} />}
       <View>
-        <Text role="heading" variant="headline" align="center">
+        <Text
+          role="heading"
+          variant="headline"
+          align="center"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
           {t('subscription.productName')}
         </Text>
         <Text color="onSurfaceVariant" align="center">
