@@ -52,7 +52,7 @@ test('landscape', async ({ page }) => {
     width: height - BANNER_HEIGHT,
     height: width + BANNER_HEIGHT,
   });
-  await startRecording(page, 'entitlement=none');
+  await startRecording(page, 'orientation=landscape');
   await captureWhenShown(page, 'three stages', 'record-landscape');
 });
 

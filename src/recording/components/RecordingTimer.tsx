@@ -83,7 +83,7 @@ export function RecordingTimer(): ReactNode {
 }
 
 const useStyles = createStyleHook(palette => ({
-  container: { alignItems: 'center' },
+  container: { flexShrink: 1, alignItems: 'center' },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   statusText: { flexShrink: 1 },
   indicator: {
