@@ -50,18 +50,20 @@ export function ExtractionProgress({
           {title}
         </Text>
         <Caption icon={ShieldCheck} text={t('scan.extraction.onDevice')} />
-        <View aria-hidden style={styles.thumbnails}>
-          {pages
-            .slice(firstIndex, firstIndex + THUMBNAIL_COUNT)
-            .map((page, offset) => (
-              <PageThumbnail
-                key={page.id}
-                page={page}
-                pageNumber={firstIndex + offset + 1}
-                isSelected={firstIndex + offset === currentIndex}
-              />
-            ))}
-        </View>
+        {!isLandscape && (
+          <View aria-hidden style={styles.thumbnails}>
+            {pages
+              .slice(firstIndex, firstIndex + THUMBNAIL_COUNT)
+              .map((page, offset) => (
+                <PageThumbnail
+                  key={page.id}
+                  page={page}
+                  pageNumber={firstIndex + offset + 1}
+                  isSelected={firstIndex + offset === currentIndex}
+                />
+              ))}
+          </View>
+        )}
       </View>
     </ScrollView>
   );
@@ -76,7 +78,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.xxxl,
     padding: spacing.gutter,
   },
-  landscapeContent: { flexDirection: 'row' },
+  landscapeContent: { flexDirection: 'row', paddingVertical: 0 },
   status: { gap: spacing.sm },
   thumbnails: {
     flexDirection: 'row',

@@ -1,11 +1,15 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, ScrollView, StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { fixedColors, spacing } from '../../theme';
 import { PAGE_RADIUS } from './PageThumbnail';
+import { useIsPhoneLandscape } from './useIsPhoneLandscape';
+
+const FRAME_PADDING = spacing.xl;
+const LANDSCAPE_IMAGE_WIDTH = 360;
 
 interface PagePreviewProps {
   imageUri: string;
@@ -18,6 +22,7 @@ export function PagePreview({
   pageNumber,
 }: PagePreviewProps): ReactNode {
   const { t } = useTranslation();
+  const isLandscape = useIsPhoneLandscape();
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
@@ -30,9 +35,19 @@ export function PagePreview({
     );
   }, [imageUri]);
 
+  // In landscape the whole page would be too small to read, so it scrolls.
+  const imageWidth = Math.min(
+    frame.width - 2 * FRAME_PADDING,
+    isLandscape
+      ? LANDSCAPE_IMAGE_WIDTH
+      : (frame.height - 2 * FRAME_PADDING) * (aspectRatio ?? 0),
+  );
+
   return (
-    <View
-      style={styles.frame}
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.content}
+      style={StyleSheet.absoluteFill}
       onLayout={event => setFrame(event.nativeEvent.layout)}
     >
       {hasFailed && (
@@ -43,7 +58,7 @@ export function PagePreview({
           </Text>
         </>
       )}
-      {aspectRatio !== null && (
+      {aspectRatio !== null && imageWidth > 0 && (
         <Image
           accessible
           role="img"
@@ -51,23 +66,17 @@ export function PagePreview({
           source={{ uri: imageUri }}
           resizeMethod="resize"
           resizeMode="contain"
-          style={[
-            styles.image,
-            {
-              aspectRatio,
-              width: Math.min(frame.width, frame.height * aspectRatio),
-            },
-          ]}
+          style={[styles.image, { aspectRatio, width: imageWidth }]}
         />
       )}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    position: 'absolute',
-    inset: spacing.xl,
+  content: {
+    flexGrow: 1,
+    padding: FRAME_PADDING,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
