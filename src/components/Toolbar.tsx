@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   BAR_MAX_FONT_SCALE,
@@ -11,6 +12,7 @@ import {
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsPhoneLandscape } from './useIsPhoneLandscape';
 
 export interface ToolbarAction {
   icon: IconSource;
@@ -22,6 +24,13 @@ export interface ToolbarAction {
 export function Toolbar({ actions }: { actions: ToolbarAction[] }): ReactNode {
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
+  const isLandscape = useIsPhoneLandscape();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+
+  // The header, the toolbar and the keyboard would leave no room for the caret.
+  if (isLandscape && isKeyboardVisible) {
+    return null;
+  }
   return (
     <View
       role="toolbar"

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useIsPhoneLandscape } from '../components/useIsPhoneLandscape';
 import {
   BAR_MAX_FONT_SCALE,
   createStyleHook,
@@ -15,12 +16,9 @@ import {
   size,
   spacing,
 } from '../theme';
+import type { TabRoutes } from './types';
 
-const TABS = [
-  { name: 'Home', icon: House },
-  { name: 'Library', icon: LibraryBig },
-  { name: 'Settings', icon: Settings },
-] as const;
+const ICONS = { Home: House, Library: LibraryBig, Settings };
 
 export function TabBar({
   state,
@@ -29,6 +27,7 @@ export function TabBar({
 }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLandscape = useIsPhoneLandscape();
   return (
     <View
       role="tablist"
@@ -41,8 +40,9 @@ export function TabBar({
         },
       ]}
     >
-      {TABS.map(({ name, icon }) => {
-        const isSelected = state.routes[state.index]?.name === name;
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabRoutes;
+        const isSelected = index === state.index;
         const label = t(`common.tabs.${name}`);
         return (
           <Touchable
@@ -50,15 +50,23 @@ export function TabBar({
             role="tab"
             accessibilityLabel={label}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
+            onPress={() => {
+              // useScrollToTop listens for this event.
+              navigation.emit({
+                type: 'tabPress',
+                target: route.key,
+                canPreventDefault: true,
+              });
+              navigation.navigate(name);
+            }}
+            style={isLandscape ? styles.landscapeTab : styles.tab}
           >
             <View
               collapsable={false}
               style={[styles.indicator, isSelected && styles.selectedIndicator]}
             >
               <Icon
-                source={icon}
+                source={ICONS[name]}
                 color={isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant'}
               />
             </View>
@@ -84,6 +92,14 @@ const useStyles = createStyleHook(palette => ({
     alignItems: 'center',
     gap: spacing.xs,
     paddingTop: spacing.md,
+  },
+  landscapeTab: {
+    flex: 1,
+    height: size.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
   },
   indicator: {
     width: 64,

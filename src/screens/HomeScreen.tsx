@@ -7,6 +7,7 @@ import { Button } from '../components/Button';
 import { Caption } from '../components/Caption';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
+import { useIsPhoneLandscape } from '../components/useIsPhoneLandscape';
 import { selectUnsavedDrafts } from '../drafts/draftsSlice';
 import { CaptureTile } from '../home/CaptureTile';
 import { DamagedDraftNotice } from '../home/DamagedDraftNotice';
@@ -23,6 +24,7 @@ import { spacing } from '../theme';
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isLandscape = useIsPhoneLandscape();
   const isPro = useAppSelector(selectIsPro);
   const unsavedCount = useAppSelector(
     state =>
@@ -31,7 +33,7 @@ export function HomeScreen(): ReactNode {
   const { data: noteCounts } = useCountNotesQuery();
   // Until the count loads, assume the likely layout so that the tiles do not move.
   const hasNotes = noteCounts ? noteCounts.activeCount > 0 : isPro;
-  const isCompact = hasNotes || unsavedCount > 1;
+  const isCompact = hasNotes || unsavedCount > 1 || isLandscape;
 
   return (
     <Screen
