@@ -11,7 +11,11 @@ import type { Services } from '../services/types';
 import { addSettingsListeners } from '../settings/settingsListeners';
 import { addSubscriptionListeners } from '../subscription/subscriptionListeners';
 import { baseApi } from './baseApi';
-import { appLaunched } from './lifecycleSlice';
+import {
+  appBackgrounded,
+  appForegrounded,
+  appLaunched,
+} from './lifecycleSlice';
 import { createRecordStore } from './recordStore';
 import { rootReducer } from './rootReducer';
 import {
@@ -63,6 +67,10 @@ export function createAppStore(services: Services): AppStore {
         .prepend(middleware)
         .concat(baseApi.middleware),
   });
+  // The store outlives the React tree when Android destroys the activity.
+  services.device.addForegroundListener(isInForeground =>
+    store.dispatch(isInForeground ? appForegrounded() : appBackgrounded()),
+  );
   store.dispatch(appLaunched());
   return store;
 }
