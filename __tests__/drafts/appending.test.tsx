@@ -102,6 +102,13 @@ describe('translation', () => {
     expect(getBodyInput()).toHaveDisplayValue('Lecture');
   });
 
+  test('Undo keeps typing that awaits the autosave', async () => {
+    await translateDraft('Replace');
+    await typeBody('[es] Lecture, edited');
+    await pressButton('Undo');
+    expect(getBodyInput()).toHaveDisplayValue('[es] Lecture, edited');
+  });
+
   test('Undo is withdrawn when it would discard later typing', async () => {
     await translateDraft('Replace');
     await typeBody('[es] Lecture, edited');

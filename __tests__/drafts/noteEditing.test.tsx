@@ -71,6 +71,15 @@ test('an unchanged note closes without a question', async () => {
   expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
 });
 
+test('leaving directly after the first keystroke asks', async () => {
+  await openNoteInEditor();
+  await typeBody('Saved text!');
+  await pressButton('Back');
+  expect(
+    screen.getByRole('heading', { name: 'Leave without saving?' }),
+  ).toBeOnTheScreen();
+});
+
 test("Edit reopens the note's existing draft", async () => {
   await openNoteInEditor();
   await keepUnsavedText('Unsaved text.');

@@ -42,7 +42,7 @@ describe('a corrupt draft', () => {
     const services = createTestServices();
     services.draftStorage.setString(
       'draft/corrupt',
-      '{"version":1,"value":{"body":"Krebs cyc',
+      '{"version":1,"value":{"body":"Glycolysis\\nKrebs cyc',
     );
     seedDrafts(services, [createDraft()]);
     return renderApp({ services });
@@ -57,7 +57,7 @@ describe('a corrupt draft', () => {
     await renderWithCorruptDraft();
     await pressButton('Details');
     await pressButton('Open what is left');
-    expect(getBodyInput()).toHaveDisplayValue(/Krebs cyc/);
+    expect(getBodyInput()).toHaveDisplayValue(/Glycolysis\sKrebs cyc/);
   });
 
   test('is not reported again after "Hide this message"', async () => {

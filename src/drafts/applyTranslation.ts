@@ -1,27 +1,46 @@
-import type { AppThunk } from '../store/types';
 import { PARAGRAPH_SEPARATOR } from '../utils/text';
-import { draftBodyReplaced, selectDraftEntry } from './draftsSlice';
+import type { Draft } from './draft';
 
 const DIVIDER = '————————';
 
 export interface AppliedTranslation {
   mode: 'replace' | 'addBelow';
   text: string;
+  /** The BCP-47 tag of `text`. */
+  language?: string;
 }
 
 export function applyTranslation(
-  draftId: string,
-  { mode, text }: AppliedTranslation,
-): AppThunk {
-  return (dispatch, getState) => {
-    if (mode === 'replace') {
-      dispatch(draftBodyReplaced({ draftId, body: text, isUndoable: true }));
-      return;
-    }
-    const currentBody = selectDraftEntry(getState(), draftId)?.draft.body ?? '';
-    const body = [currentBody.trimEnd(), DIVIDER, text].join(
-      PARAGRAPH_SEPARATOR,
-    );
-    dispatch(draftBodyReplaced({ draftId, body }));
+  draft: Draft,
+  { mode, text, language = draft.language }: AppliedTranslation,
+): Draft {
+  if (mode === 'addBelow') {
+    const parts = [draft.body.trimEnd(), DIVIDER, text];
+    return {
+      ...draft,
+      body: parts.join(PARAGRAPH_SEPARATOR),
+      replacedBody: null,
+    };
+  }
+  // After consecutive replacements, Undo restores the untranslated text.
+  const original = undoTranslation(draft);
+  return {
+    ...draft,
+    body: text,
+    language,
+    replacedBody: original.body,
+    replacedLanguage: original.language,
+  };
+}
+
+export function undoTranslation(draft: Draft): Draft {
+  if (draft.replacedBody === null) {
+    return draft;
+  }
+  return {
+    ...draft,
+    body: draft.replacedBody,
+    language: draft.replacedLanguage ?? draft.language,
+    replacedBody: null,
   };
 }

@@ -24,18 +24,25 @@ export function createAutosave(store: AppStore, draftId: string): Autosave {
     store.dispatch(draftEdited({ draftId, changes }));
   }, AUTOSAVE_INTERVAL_MS);
 
+  const getEntry = (): DraftEntry | undefined =>
+    selectDraftEntry(store.getState(), draftId);
+
   return {
     queueChanges(changes) {
       Object.assign(queuedChanges, changes);
       throttle.schedule();
-      // Android suspends timers in the background.
-      if (!selectIsInForeground(store.getState())) {
+      // The first change enables the leave confirmation, and Android suspends
+      // timers in the background.
+      if (
+        getEntry()?.status === 'unchanged' ||
+        !selectIsInForeground(store.getState())
+      ) {
         throttle.flush();
       }
     },
     flushChanges() {
       throttle.flush();
-      return selectDraftEntry(store.getState(), draftId);
+      return getEntry();
     },
   };
 }

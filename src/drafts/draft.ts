@@ -13,6 +13,8 @@ export const draftSchema = v.object({
   body: v.string(),
   /** The text that a translation replaced, kept for Undo until the body changes again. */
   replacedBody: v.nullable(v.string()),
+  /** The language of `replacedBody`. */
+  replacedLanguage: v.optional(v.string()),
   source: v.picklist(NOTE_SOURCES),
   language: v.string(),
   pageCount: v.number(),

@@ -4,19 +4,21 @@ import { AUTOSAVE_INTERVAL_MS } from './draft';
 import { getDraftKey } from './draftRecords';
 import {
   captureAppended,
-  draftBodyReplaced,
   draftEdited,
   draftRemoved,
+  draftTranslated,
   draftWriteFinished,
   draftWriteRequested,
   selectDraftEntry,
+  translationUndone,
 } from './draftsSlice';
 
 const requiresWrite = isAnyOf(
   draftWriteRequested,
   captureAppended,
   draftEdited,
-  draftBodyReplaced,
+  draftTranslated,
+  translationUndone,
 );
 
 /** Writes each change synchronously. The editor throttles typing before it reaches the store. */

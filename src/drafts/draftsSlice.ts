@@ -5,6 +5,11 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import {
+  applyTranslation,
+  undoTranslation,
+  type AppliedTranslation,
+} from './applyTranslation';
+import {
   appendCapture,
   createDraftFromCapture,
   getNoteId,
@@ -62,17 +67,17 @@ export const draftsSlice = createSlice({
         }
       }
     },
-    draftBodyReplaced(
-      state,
-      { payload }: DraftAction<{ body: string; isUndoable?: boolean }>,
-    ) {
+    draftTranslated(state, { payload }: DraftAction<AppliedTranslation>) {
       const entry = state[payload.draftId];
       if (entry) {
-        const { body, replacedBody } = entry.draft;
-        entry.draft.replacedBody = payload.isUndoable
-          ? (replacedBody ?? body)
-          : null;
-        entry.draft.body = payload.body;
+        entry.draft = applyTranslation(entry.draft, payload);
+        entry.bodyRevision += 1;
+      }
+    },
+    translationUndone(state, { payload }: DraftAction) {
+      const entry = state[payload.draftId];
+      if (entry) {
+        entry.draft = undoTranslation(entry.draft);
         entry.bodyRevision += 1;
       }
     },
@@ -114,7 +119,8 @@ export const {
   noteEditStarted,
   captureAppended,
   draftEdited,
-  draftBodyReplaced,
+  draftTranslated,
+  translationUndone,
   draftWriteFinished,
   draftRemoved,
 } = draftsSlice.actions;

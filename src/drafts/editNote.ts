@@ -5,9 +5,13 @@ import { navigationRequested } from '../navigation/navigationRequests';
 import { snackbarShown } from '../store/snackbarSlice';
 import type { AppThunk } from '../store/types';
 import { requestAccess } from '../subscription/access';
-import { applyTranslation, type AppliedTranslation } from './applyTranslation';
+import type { AppliedTranslation } from './applyTranslation';
 import { createDraftFromNote } from './draft';
-import { noteEditStarted, selectNoteDraftEntry } from './draftsSlice';
+import {
+  draftTranslated,
+  noteEditStarted,
+  selectNoteDraftEntry,
+} from './draftsSlice';
 
 /** Opens the note's only draft in the editor. Resolves to false if the Pro gate refuses. */
 export function editNote(
@@ -28,7 +32,7 @@ export function editNote(
     if (translation) {
       // The translation is of the saved text, so it must not replace unsaved text.
       const mode = hasUnsavedText ? 'addBelow' : translation.mode;
-      dispatch(applyTranslation(draft.id, { ...translation, mode }));
+      dispatch(draftTranslated({ ...translation, draftId: draft.id, mode }));
     }
     if (hasUnsavedText) {
       dispatch(

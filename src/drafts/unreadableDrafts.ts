@@ -16,13 +16,13 @@ export function archiveUnreadableDrafts(): AppThunk {
     draftRecords.archiveUnreadableRecords();
 }
 
-/** Opens the stored text of the unreadable records, unparsed, as a new draft. */
+/** Opens the stored text of the unreadable records as a new draft. Only line breaks are decoded. */
 export function recoverUnreadableDrafts(): AppThunk {
   return (dispatch, _getState, { device, draftRecords, draftStorage }) => {
     const draftId = device.createUuid();
     const storedTexts = draftRecords
       .listUnreadableKeys()
-      .map(key => draftStorage.getString(key));
+      .map(key => draftStorage.getString(key)?.replaceAll('\\n', '\n'));
     dispatch(
       captureAppended({
         id: draftId,

@@ -7,19 +7,19 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
-import { applyTranslation } from '../drafts/applyTranslation';
 import { AddSheet } from '../drafts/components/AddSheet';
 import { DraftCard } from '../drafts/components/DraftCard';
 import { DraftNotices } from '../drafts/components/DraftNotices';
 import { LeaveConfirmation } from '../drafts/components/LeaveConfirmation';
 import { SaveButton } from '../drafts/components/SaveButton';
 import type { Draft } from '../drafts/draft';
-import { selectDraftEntry } from '../drafts/draftsSlice';
+import { draftTranslated } from '../drafts/draftsSlice';
 import { getDraftContent } from '../drafts/draftTitle';
 import { useAutosave } from '../drafts/useAutosave';
+import { useDraftEntry } from '../drafts/useDraftEntry';
 import { NoteToolbar } from '../export/components/NoteToolbar';
 import type { StackScreenProps } from '../navigation/types';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useAppDispatch } from '../store/hooks';
 import { spacing } from '../theme';
 
 export function EditorScreen({
@@ -29,12 +29,11 @@ export function EditorScreen({
   const { draftId } = route.params;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const entry = useAppSelector(state => selectDraftEntry(state, draftId));
+  const entry = useDraftEntry(draftId);
   const autosave = useAutosave(draftId);
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
 
-  // The draft was saved or discarded, and the route is closing.
   if (!entry) {
     return null;
   }
@@ -86,7 +85,7 @@ export function EditorScreen({
           getContent={() => getDraftContent(flushDraft())}
           onApplyTranslation={translation => {
             autosave.flushChanges();
-            dispatch(applyTranslation(draftId, translation));
+            dispatch(draftTranslated({ ...translation, draftId }));
             return true;
           }}
         />

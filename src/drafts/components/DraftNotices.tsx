@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useAppDispatch } from '../../store/hooks';
-import { draftBodyReplaced, type DraftEntry } from '../draftsSlice';
+import { translationUndone, type DraftEntry } from '../draftsSlice';
 import type { Autosave } from '../autosave';
 
 interface DraftNoticesProps {
@@ -20,9 +20,9 @@ export function DraftNotices({
   const dispatch = useAppDispatch();
   const { id: draftId, replacedBody } = entry.draft;
 
-  function restoreBody(body: string): void {
+  function restoreBody(): void {
     autosave.flushChanges();
-    dispatch(draftBodyReplaced({ draftId, body }));
+    dispatch(translationUndone({ draftId }));
   }
 
   return (
@@ -38,10 +38,7 @@ export function DraftNotices({
         <Notice
           icon={Languages}
           message={t('editor.textReplaced')}
-          button={{
-            label: t('common.undo'),
-            onPress: () => restoreBody(replacedBody),
-          }}
+          button={{ label: t('common.undo'), onPress: restoreBody }}
         />
       )}
     </>

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -18,15 +19,23 @@ export function LeaveConfirmation({
 }: LeaveConfirmationProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const draftId = entry.draft.id;
+  const isUnchanged = entry.status === 'unchanged';
 
-  const request = useLeaveConfirmation(true, () => {
-    const status = autosave.flushChanges()?.status;
-    if (status === 'unchanged') {
-      dispatch(draftRemoved({ draftId }));
+  // iOS reverses an intercepted back swipe, so an unchanged draft intercepts none.
+  const request = useLeaveConfirmation(
+    !isUnchanged,
+    () => autosave.flushChanges() !== undefined,
+  );
+
+  useEffect(() => {
+    if (isUnchanged) {
+      return navigation.addListener('beforeRemove', () =>
+        dispatch(draftRemoved({ draftId })),
+      );
     }
-    return status === 'stored' || status === 'writeFailed';
-  });
+  }, [dispatch, draftId, isUnchanged, navigation]);
 
   if (!request) {
     return null;

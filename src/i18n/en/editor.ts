@@ -49,7 +49,6 @@ export const editor = {
     storageFailed: 'Could not save this note',
     storageFailedMessage:
       'Your text is still here. Try saving again, or copy or share it now.',
-
     keepEditing: 'Keep editing',
   },
 } as const;
