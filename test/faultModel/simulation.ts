@@ -1,4 +1,3 @@
-import { AUTOSAVE_INTERVAL_MS } from '../../src/drafts/draft';
 import { createAppStore } from '../../src/store/createAppStore';
 import type { AppStore } from '../../src/store/types';
 import { createFolder, seedLibrary } from '../library';
@@ -13,6 +12,9 @@ import {
   type Fault,
   type FaultInjector,
 } from './faultInjection';
+
+/** Not imported from the app, so that a slower autosave fails the test. */
+const MAX_LOSS_MS = 1000;
 
 export const FOLDER_IDS = ['biology', 'economics'];
 
@@ -70,11 +72,9 @@ export async function relaunchProcess(
 ) {
   const { entryTimeByWord, injector, services } = simulation;
   const killedAtMs = injector.killedAtMs ?? Date.now();
-  const isRetryPending =
-    killedAtMs - injector.lastFailureAtMs <= AUTOSAVE_INTERVAL_MS;
+  const isRetryPending = killedAtMs - injector.lastFailureAtMs <= MAX_LOSS_MS;
   const cutoffMs =
-    (isRetryPending ? injector.lastFailureAtMs : killedAtMs) -
-    AUTOSAVE_INTERVAL_MS;
+    (isRetryPending ? injector.lastFailureAtMs : killedAtMs) - MAX_LOSS_MS;
   for (const [word, enteredAtMs] of entryTimeByWord) {
     if (enteredAtMs >= cutoffMs) {
       entryTimeByWord.delete(word);
