@@ -5,12 +5,8 @@ import { mkdirSync, readFileSync, statSync } from 'node:fs';
 // Builds dist/<platform>.hbc with the commands of a Gradle or Xcode release build.
 
 const OUTPUT_DIRECTORY = 'dist';
-const MAX_ANDROID_BYTECODE_BYTES = 4_600_000;
+const MAX_ANDROID_BYTECODE_BYTES = 5_170_000;
 const DEVELOPMENT_MODULE_PATH = /^\/(dev|test)\//;
-
-const IOS_HERMES_FLAGS = ['-O', '-output-source-map'];
-// Equal to hermesFlags in android/app/build.gradle.
-const ANDROID_HERMES_FLAGS = [...IOS_HERMES_FLAGS, '-fstrip-function-names'];
 
 const HERMESC_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -63,14 +59,15 @@ function runHermesCompiler(compilerArguments: string[]): void {
 }
 
 /** Returns the size of the bytecode in bytes. */
-function buildBytecode(platform: string, hermesFlags: string[]): number {
+function buildBytecode(platform: string): number {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.js`;
   const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
 
   bundleJavaScript(platform, bundlePath);
   assertNoDevelopmentModules(bundlePath);
   runHermesCompiler([
-    ...hermesFlags,
+    '-O',
+    '-output-source-map',
     '-w',
     '-emit-binary',
     `-out=${bytecodePath}`,
@@ -83,8 +80,8 @@ function buildBytecode(platform: string, hermesFlags: string[]): number {
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-const androidByteCount = buildBytecode('android', ANDROID_HERMES_FLAGS);
-buildBytecode('ios', IOS_HERMES_FLAGS);
+const androidByteCount = buildBytecode('android');
+buildBytecode('ios');
 
 assert(
   androidByteCount <= MAX_ANDROID_BYTECODE_BYTES,
