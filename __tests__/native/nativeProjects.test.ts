@@ -14,6 +14,12 @@ describe('Android', () => {
     expect(androidManifest).toContain('android:allowBackup="false"');
   });
 
+  test("shrinks a release without R8's optimizer, which breaks Expo modules", () => {
+    expect(readFileSync('android/app/build.gradle', 'utf8')).toContain(
+      'getDefaultProguardFile("proguard-android.txt")',
+    );
+  });
+
   test.each([
     'TransportBackendDiscovery',
     'JobInfoSchedulerService',
