@@ -46,6 +46,19 @@ test('joins the wrapped lines of a cell', () => {
   ]);
 });
 
+test('joins a number that wrapped inside a cell of text', () => {
+  const lines = composeLines(`
+    Monday    Read the chapter on rivers, pages
+              112–130
+    Friday    Field trip
+  `);
+
+  expect(lines).toEqual([
+    'Monday | Read the chapter on rivers, pages 112–130',
+    'Friday | Field trip',
+  ]);
+});
+
 test('keeps a total out of the cell above it', () => {
   const lines = composeLines(`
     Boots       40.00

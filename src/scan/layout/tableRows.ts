@@ -1,22 +1,20 @@
 import { getAdjacentPairs, getMedian, splitIntoGroups } from './arrays';
-import { isNumber, startsWithLowercase } from './textPatterns';
+import { startsWithLowercase } from './textPatterns';
 import type { Box, Row } from './types';
 
 // Lines within a cell are closer than this fraction of the pitch between rows.
 const MAX_CELL_PITCH_RATIO = 0.85;
 
 /**
- * Each key and each number belongs to a new table row, which starts at the
- * widest pitch since the previous one. Other lines are wrapped cell text.
+ * Each key belongs to a new table row, which starts at the widest pitch since
+ * the previous key. Other lines are wrapped cell text.
  */
 function findRowStartIndexes(grid: Row[], keys: Set<Box>): Set<number> {
   const pitches = getAdjacentPairs(grid).map(
     ([[upper], [lower]]) => lower.centerY - upper.centerY,
   );
   const anchors = grid.flatMap((row, index) => {
-    const anchor = row.find(
-      box => index === 0 || keys.has(box) || isNumber(box.text),
-    );
+    const anchor = row.find(box => index === 0 || keys.has(box));
     return anchor ? [{ index, text: anchor.text }] : [];
   });
   const starts = getAdjacentPairs(anchors).map(([previous, anchor]) => {
@@ -40,7 +38,7 @@ function findRowStartIndexes(grid: Row[], keys: Set<Box>): Set<number> {
   );
 }
 
-/** Returns the boxes of each table row. `keys` is the table's first column of labels. */
+/** Returns the boxes of each table row. `keys` are the boxes that can start a row. */
 export function splitIntoTableRows(grid: Row[], keys: Box[]): Box[][] {
   const startIndexes = findRowStartIndexes(grid, new Set(keys));
   return splitIntoGroups(grid, (_row, _group, index) =>

@@ -12,6 +12,7 @@ import {
   endsSentence,
   isBulletedItem,
   isLabel,
+  isNumber,
   isShortText,
   startsWithUppercaseOrDigit,
 } from './textPatterns';
@@ -33,6 +34,12 @@ export function isLabelColumn(boxes: Box[]): boolean {
     rows.length > 1 &&
     getFraction(rows, ([box]) => isLabel(box.text)) >= MIN_LABEL_FRACTION
   );
+}
+
+/** Returns the values of a numeric column. In a column of text, a number can be a wrapped line. */
+function findNumericCells(column: Box[]): Box[] {
+  const numbers = column.filter(box => isNumber(box.text));
+  return numbers.length >= column.length / 2 ? numbers : [];
 }
 
 /** A grid is a run of close rows in which no cell spans two cells of another row. */
@@ -113,12 +120,13 @@ function parseTable(grid: Row[]): TableRow[] | undefined {
     return undefined;
   }
   const columnBoxes = groupByColumn(grid.flat(), columns);
-  const keys = columnBoxes.find(isLabelColumn);
+  const labels = columnBoxes.find(isLabelColumn);
   const startsWithList =
     getFraction(columnBoxes[0] ?? [], box => isBulletedItem(box.text)) > 0.5;
-  if (!keys || startsWithList) {
+  if (!labels || startsWithList) {
     return undefined;
   }
+  const keys = [...labels, ...columnBoxes.flatMap(findNumericCells)];
   const rows = splitIntoTableRows(grid, keys).map(boxes =>
     groupByColumn(boxes, columns),
   );
