@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { rotatePoint } from '../src/scan/layout/deskew';
+import { composePageText } from '../src/scan/layout/pageText';
 import type { Point, RecognizedLine } from '../src/scan/readingOrder';
 
 interface LineBox {
@@ -52,6 +53,11 @@ export function parseLayout(drawing: string): RecognizedLine[] {
       }),
     ),
   );
+}
+
+/** Returns the text of the page that `rows` draw. */
+export function composeText(...rows: string[]) {
+  return composePageText(parseLayout(rows.join('\n')));
 }
 
 export function readPages(directory = 'test/fixtures/pages') {

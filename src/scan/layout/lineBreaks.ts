@@ -3,6 +3,7 @@ import { getFraction } from './arrays';
 import { getCharacterWidth } from './geometry';
 import { endsWithHyphen } from './hyphenation';
 import {
+  containsSentenceEnd,
   endsSentence,
   isFormula,
   isShortText,
@@ -108,11 +109,29 @@ function measureLineEnds(lines: Box[]): LineEnd[] {
   });
 }
 
+/** True for whiteboard notes and source code: lowercase lines in which no sentence ends. */
+function isLowercaseList(texts: string[]): boolean {
+  const longTexts = texts.filter(text => !isShortText(text));
+  return (
+    longTexts.length > 1 &&
+    longTexts.every(startsWithLowercase) &&
+    !texts.some(containsSentenceEnd) &&
+    !texts.some(endsWithHyphen) &&
+    !texts.some(startsWithListMarker)
+  );
+}
+
 /**
  * A full line is not always wrapped: some line of a poem or a slide is the
  * longest. It is wrapped in prose, and at the margin where other text wraps.
  */
 function classifyLineEnds(lineEnds: LineEnd[], wrapMargin: number): TextLine[] {
+  if (isLowercaseList(lineEnds.map(({ line }) => line.text))) {
+    return lineEnds.map(({ line, next }) => ({
+      text: line.text,
+      breakAfter: next ? 'line' : 'paragraph',
+    }));
+  }
   const isProse =
     getFraction(lineEnds, ({ isCertainWrap }) => isCertainWrap) >=
     MIN_PROSE_WRAP_FRACTION;

@@ -33,6 +33,10 @@ export function endsSentence(text: string): boolean {
   return SENTENCE_END.test(text);
 }
 
+export function containsSentenceEnd(text: string): boolean {
+  return /[.!?]["'”’»)]*(\s|$)/.test(text);
+}
+
 export function isRightToLeftWord(word: string): boolean {
   return RIGHT_TO_LEFT_LETTER.test(word);
 }
