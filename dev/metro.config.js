@@ -12,6 +12,8 @@ const servePackageFile = serveStatic(
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [path.resolve(__dirname, '..')];
+// Each file that a browser test writes would otherwise trigger a refresh.
+config.resolver.blockList.push(/[\\/](screenshots|test-results)[\\/]/);
 
 config.server.enhanceMiddleware =
   metroMiddleware => (request, response, next) => {
