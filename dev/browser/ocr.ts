@@ -28,14 +28,22 @@ async function decodeImage(imageUri: string): Promise<OffscreenCanvas> {
 
 /**
  * Reads English with Tesseract. The preview option `ocr=slow` delays every
- * page; `ocr=failing` rejects the first page once, so that Retry succeeds.
+ * page; `ocr=failing` rejects the first page once, so that Retry succeeds;
+ * `ocr=noLanguages` rejects the language list.
  */
 export function createBrowserOcr(): Ocr {
   const mode = getPreviewOption('ocr');
   let workerPromise: Promise<Worker> | undefined;
   let requestCount = 0;
   return {
-    getLanguages: async () => ['en-US'],
+    async getLanguages() {
+      if (mode === 'noLanguages') {
+        throw new Error(
+          'The preview option ocr=noLanguages rejected getLanguages.',
+        );
+      }
+      return ['en-US'];
+    },
     async recognize(imageUri) {
       requestCount += 1;
       if (mode === 'failing' && requestCount === 1) {
