@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import Share from 'react-native-share';
 import { createShareSheetAdapter } from '../../src/services/shareSheet/shareSheetAdapter';
 
@@ -35,3 +36,12 @@ test.each([true, false])(
     });
   },
 );
+
+// Android delivers no broadcast that names a class to a receiver registered at run time.
+test('the patched Android module names no class in its chooser callback', () => {
+  const source = readFileSync(
+    'node_modules/react-native-share/android/src/main/java/cl/json/social/TargetChosenReceiver.java',
+    'utf8',
+  );
+  expect(source).not.toContain('setClass(');
+});

@@ -1,9 +1,6 @@
 import Share from 'react-native-share';
+import { getFileUri } from '../../utils/fileUri';
 import type { ShareSheet } from './types';
-
-function createFileUrl(path: string): string {
-  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
-}
 
 export function createShareSheetAdapter(): ShareSheet {
   return {
@@ -12,7 +9,7 @@ export function createShareSheetAdapter(): ShareSheet {
     },
     async shareFile(path, mimeType) {
       const { success } = await Share.open({
-        url: createFileUrl(path),
+        url: getFileUri(path),
         type: mimeType,
         failOnCancel: false,
       });

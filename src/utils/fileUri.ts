@@ -1,0 +1,4 @@
+/** `path` is absolute and not percent-encoded. */
+export function getFileUri(path: string): string {
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}
