@@ -63,6 +63,14 @@ describe('translate', () => {
     ]);
   });
 
+  test('neither sends nor stores cookies', async () => {
+    await translateHello();
+    expect(expoFetch).toHaveBeenLastCalledWith(
+      expect.anything(),
+      expect.objectContaining({ credentials: 'omit' }),
+    );
+  });
+
   test('sends a configured API key', async () => {
     await createTranslator('test-key').translate('Hello', 'en', 'es');
     expect(server.requests[0]?.body).toMatchObject({ api_key: 'test-key' });

@@ -27,6 +27,14 @@ const translationSchema = v.object({
   translatedText: v.pipe(v.string(), v.trim(), v.nonEmpty()),
 });
 
+/**
+ * Status 307 or 308 would resend the note to another address, and a cookie
+ * would identify the user. React Native's XMLHttpRequest always follows
+ * redirects, and axios cannot set `credentials` on React Native's Request.
+ */
+const fetchWithoutRedirectsOrCookies: typeof fetch = request =>
+  fetch(request, { redirect: 'manual', credentials: 'omit' });
+
 /** A client for LibreTranslate's HTTP protocol. */
 export function createTranslatorAdapter({
   translationUrl,
@@ -43,11 +51,8 @@ export function createTranslatorAdapter({
       ...request,
       baseURL: translationUrl,
       timeout: TRANSLATION_TIMEOUT_MS,
-      // Status 307 or 308 would resend the note to another address. React
-      // Native's XMLHttpRequest always follows redirects; Expo's fetch need not.
       adapter: 'fetch',
-      env: { fetch },
-      fetchOptions: { redirect: 'manual' },
+      env: { fetch: fetchWithoutRedirectsOrCookies },
       // Keeps the note out of the system's HTTP cache.
       headers: { 'Cache-Control': 'no-store' },
     });
