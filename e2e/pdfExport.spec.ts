@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
 import { createNoteHtml } from '../src/export/noteHtml';
 import {
+  addPageMarginRule,
   PAGE_MARGIN,
   PAPER_DIMENSIONS,
 } from '../src/services/pdfRenderer/paper';
@@ -13,11 +14,11 @@ const MARKUP = '<script>alert("x")</script> &amp; <!-- #1 --> 100%25';
 const CHINESE = '细胞呼吸分为三个阶段，每个阶段都释放能量。';
 const ARABIC = 'تحتاج كل خلية طاقة';
 
+/** Loads the document that Android's web view prints. */
 async function showNote(page: Page, body: string) {
   const createdAt = new Date(DATE).toISOString();
-  await page.setContent(
-    createNoteHtml({ title: TITLE, body, language: 'en-US', createdAt }),
-  );
+  const content = { title: TITLE, body, language: 'en-US', createdAt };
+  await page.setContent(addPageMarginRule(createNoteHtml(content)));
 }
 
 /** `pdftotext` is part of poppler-utils. */

@@ -1,6 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
+import { createNoteHtml } from '../../src/export/noteHtml';
 import { createPdfRendererAdapter } from '../../src/services/pdfRenderer/pdfRendererAdapter';
+import { createNote } from '../../test/library';
 
 jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
 
@@ -16,22 +19,42 @@ function stallNextConversion() {
   jest.mocked(generatePDF).mockReturnValueOnce(new Promise(() => {}));
 }
 
+async function getConversionOptions(platform: 'android' | 'ios') {
+  jest.replaceProperty(Platform, 'OS', platform);
+  await createPdfRendererAdapter().renderPdf(
+    createNoteHtml(createNote()),
+    'a4',
+  );
+  return jest.mocked(generatePDF).mock.lastCall?.[0];
+}
+
 test.each([
   ['a4', 595, 842],
   ['letter', 612, 792],
-] as const)(
-  '%s is a white page with margins',
-  async (paperSize, width, height) => {
-    await createPdfRendererAdapter().renderPdf('<p>', paperSize);
-    expect(generatePDF).toHaveBeenCalledWith({
-      html: '<p>',
-      width,
-      height,
-      padding: 54,
-      bgColor: '#FFFFFF',
-    });
-  },
-);
+] as const)('%s is %i by %i points', async (paperSize, width, height) => {
+  await createPdfRendererAdapter().renderPdf('<p>', paperSize);
+  expect(generatePDF).toHaveBeenCalledWith(
+    expect.objectContaining({ width, height }),
+  );
+});
+
+test('iOS gets a white page', async () => {
+  expect(await getConversionOptions('ios')).toMatchObject({
+    bgColor: '#FFFFFF',
+  });
+});
+
+test('iOS gets its margins only as padding', async () => {
+  expect(await getConversionOptions('ios')).toMatchObject({
+    html: expect.not.stringContaining('@page'),
+    padding: 54,
+  });
+});
+
+test('Android gets its margins as a CSS rule', async () => {
+  const options = await getConversionOptions('android');
+  expect(options?.html).toContain('@page { margin: 54pt; }');
+});
 
 test('a second conversion waits for the first', async () => {
   stallNextConversion();

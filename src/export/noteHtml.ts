@@ -1,12 +1,10 @@
 import { createDateFormatter } from '../i18n/format';
 import type { NoteContent } from '../library/types';
-import { PAGE_MARGIN } from '../services/pdfRenderer/paper';
 
 // The renderer's web view would otherwise run scripts and load remote content.
 const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'";
 
 const STYLE_SHEET = `
-@page { margin: ${PAGE_MARGIN}pt; }
 body { margin: 0; background: white; color: black; font: 11pt/1.5 system-ui, sans-serif; overflow-wrap: anywhere; }
 h1 { margin: 0 0 4pt; font-size: 20pt; line-height: 1.25; }
 header { margin-bottom: 16pt; padding-bottom: 10pt; border-bottom: 1px solid lightgray; }

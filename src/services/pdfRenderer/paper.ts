@@ -6,3 +6,8 @@ export const PAPER_DIMENSIONS = {
 export const PAGE_MARGIN = 54;
 
 export type PaperSize = keyof typeof PAPER_DIMENSIONS;
+
+export function addPageMarginRule(html: string): string {
+  const style = `<style>@page { margin: ${PAGE_MARGIN}pt; }</style>`;
+  return html.replace('</head>', `${style}</head>`);
+}

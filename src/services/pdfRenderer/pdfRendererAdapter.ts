@@ -1,11 +1,22 @@
-import { generatePDF } from 'react-native-html-to-pdf';
+import { Platform } from 'react-native';
+import { generatePDF, type PDFOptions } from 'react-native-html-to-pdf';
 import { rejectAfterTimeout } from '../../utils/rejectAfterTimeout';
 import { createSerialQueue } from '../../utils/serialQueue';
-import { PAGE_MARGIN, PAPER_DIMENSIONS } from './paper';
+import { addPageMarginRule, PAGE_MARGIN, PAPER_DIMENSIONS } from './paper';
 import type { PdfRenderer } from './types';
 
 // On iOS the library never settles if its web view fails. On Android it rejects after 30 s.
 const RENDER_TIMEOUT_MS = 60_000;
+
+/**
+ * Android ignores `padding`. On iOS, a CSS page margin is either ignored or
+ * subtracted from the area inside `padding`, depending on the WebKit version.
+ */
+function getPlatformOptions(html: string): PDFOptions {
+  return Platform.OS === 'ios'
+    ? { html, padding: PAGE_MARGIN, bgColor: '#FFFFFF' }
+    : { html: addPageMarginRule(html) };
+}
 
 export function createPdfRendererAdapter(): PdfRenderer {
   // The library converts one document at a time.
@@ -13,11 +24,8 @@ export function createPdfRendererAdapter(): PdfRenderer {
   return {
     async renderPdf(html, paperSize) {
       const options = {
-        html,
+        ...getPlatformOptions(html),
         ...PAPER_DIMENSIONS[paperSize],
-        // Only iOS reads these two. Android takes its margins from the CSS @page rule.
-        padding: PAGE_MARGIN,
-        bgColor: '#FFFFFF',
       };
       const { filePath } = await enqueueTask(() =>
         rejectAfterTimeout(generatePDF(options), RENDER_TIMEOUT_MS),
