@@ -48,6 +48,12 @@ test('Share does not repeat a default title', async () => {
   expect(services.shareSheet.sharedTexts).toEqual([body]);
 });
 
+test('Share keeps a typed title with which the body begins', async () => {
+  const services = await renderEditor({ title: 'Cell', body: 'Cells divide' });
+  await pressButton('Share');
+  expect(services.shareSheet.sharedTexts).toEqual(['Cell\n\nCells divide']);
+});
+
 test('Share sends a text too long for an intent as a TXT file', async () => {
   const services = await renderEditor({ title: 'Biology', body: LONG_BODY });
   await pressButton('Share');
@@ -90,10 +96,18 @@ describe('with a full disk', () => {
     expect(services.shareSheet.sharedTexts).toEqual(['Only in memory']);
   });
 
-  test('Share of a long text says that the file could not be created', async () => {
+  test('Share sends a long text without a file', async () => {
     const services = await renderEditor({ body: LONG_BODY });
     simulateFullDisk(services);
     await pressButton('Share');
-    expect(screen.getByText(/file could not be created/)).toBeOnTheScreen();
+    expect(services.shareSheet.sharedTexts).toEqual([LONG_BODY]);
+  });
+
+  test('Share suggests Copy if the system rejects a long text', async () => {
+    const services = await renderEditor({ body: LONG_BODY });
+    simulateFullDisk(services);
+    jest.spyOn(services.shareSheet, 'shareText').mockRejectedValue(new Error());
+    await pressButton('Share');
+    expect(screen.getByText(/or use Copy/)).toBeOnTheScreen();
   });
 });

@@ -12,7 +12,7 @@ export type ExportFailure = 'writeFailed' | 'shareFailed';
 export function exportNote(
   content: NoteContent,
   format: ExportFormat,
-  signal?: AbortSignal,
+  signal: AbortSignal,
 ): AppThunk<Promise<ExportFailure | null>> {
   return async (dispatch, _getState, services) => {
     let path: string;
@@ -21,7 +21,7 @@ export function exportNote(
     } catch {
       return 'writeFailed';
     }
-    if (signal?.aborted) {
+    if (signal.aborted) {
       return null;
     }
     try {

@@ -1,3 +1,4 @@
+import { createDefaultTitle } from '../drafts/draftTitle';
 import type { NoteContent } from '../library/types';
 import { collapseWhitespace, PARAGRAPH_SEPARATOR } from '../utils/text';
 
@@ -6,9 +7,9 @@ export function createNoteText({ title, body }: NoteContent): string {
   return collapseWhitespace(title) + PARAGRAPH_SEPARATOR + body;
 }
 
-/** Omits a title that only repeats the start of the body, as a default title does. */
+/** Omits the default title, which only repeats the start of the body. */
 export function createShareMessage(content: NoteContent): string {
-  return collapseWhitespace(content.body).startsWith(content.title)
+  return content.title === createDefaultTitle(content.body)
     ? content.body
     : createNoteText(content);
 }

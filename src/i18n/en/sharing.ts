@@ -5,7 +5,8 @@ export const sharing = {
   emptyNote: 'This note has no text yet.',
   copied: 'Copied to clipboard',
   copyFailed: 'The text could not be copied. Try Export instead.',
-  shareFailed: 'Sharing did not work. Your text is safe. Try again.',
+  shareFailed:
+    'Sharing did not work. Your text is safe. Try again or use Copy.',
   writeFailed:
     'The file could not be created. Your text is safe. Check that your phone has free space, then try again.',
   preparingFile: 'Preparing your file…',
