@@ -82,10 +82,29 @@ test('a lower limit of the endpoint makes smaller parts', async () => {
   expect(listSentTexts(services)).toEqual(['One two.', 'Three four.']);
 });
 
+test('the translated parts of a Chinese paragraph are joined with a space', async () => {
+  const services = await renderEditor({ body: '细胞呼吸。释放能量。' });
+  services.translator.capabilities.maxRequestLength = 6;
+  jest
+    .spyOn(services.translator, 'translate')
+    .mockResolvedValueOnce('Cells respire.')
+    .mockResolvedValueOnce('Energy is released.');
+  await startTranslation();
+  expect(
+    screen.getByText('Cells respire. Energy is released.'),
+  ).toBeOnTheScreen();
+});
+
 test('a blank part is not sent', async () => {
   const services = await renderEditor({ body: `One${'\n'.repeat(50_000)}Two` });
   await startTranslation();
   expect(listSentTexts(services)).toEqual(['One', 'Two']);
+});
+
+test('the preview of 100 short paragraphs is complete', async () => {
+  await renderEditor({ body: `${'Item\n\n'.repeat(99)}Last item` });
+  await startTranslation();
+  expect(screen.getByText('Last item')).toBeOnTheScreen();
 });
 
 test('the preview of 200,000 characters shows only the beginning', async () => {

@@ -1,6 +1,7 @@
 import type { Translator } from '../services/translator/types';
 import { trackEvent } from '../settings/trackEvent';
 import type { AppThunk } from '../store/types';
+import { getWordSeparator } from '../utils/text';
 import type { LanguagePair } from './languagePair';
 import type { TranslationFailure } from './translationApi';
 
@@ -63,4 +64,15 @@ export function translateChunks(
       return 'requestFailed';
     }
   };
+}
+
+/** Chinese and Japanese chunks have no whitespace between them, but their translations may need it. */
+export function joinTranslatedChunks(chunks: string[]): string {
+  return chunks
+    .map((chunk, index) => {
+      const nextChunk = chunks[index + 1] ?? '';
+      const hasWhitespace = /\s/.test(chunk.slice(-1) + nextChunk.slice(0, 1));
+      return hasWhitespace ? chunk : chunk + getWordSeparator(chunk, nextChunk);
+    })
+    .join('');
 }

@@ -4,7 +4,7 @@ import type { SourceLanguage } from '../services/translator/types';
 import { useAppDispatch } from '../store/hooks';
 import { splitTextIntoChunks } from '../utils/textChunks';
 import type { LanguagePair } from './languagePair';
-import { translateChunks } from './translateChunks';
+import { joinTranslatedChunks, translateChunks } from './translateChunks';
 import {
   useGetTranslationAvailabilityQuery,
   type TranslationFailure,
@@ -78,7 +78,7 @@ export function useTranslationRequest(text: string): TranslationControls {
       setState(
         failure
           ? { status: 'error', failure, translatedChunks }
-          : { status: 'done', text: translatedChunks.join('') },
+          : { status: 'done', text: joinTranslatedChunks(translatedChunks) },
       );
     }
   }

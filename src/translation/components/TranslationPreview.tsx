@@ -6,12 +6,17 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { splitBodyIntoChunks } from '../../library/noteChunks';
 import { spacing } from '../../theme';
 
-// A virtualized list cannot be nested in the sheet's own ScrollView.
-const MAX_CHUNK_COUNT = 20;
+// The preview is bounded, because a virtualized list cannot be nested in the
+// sheet's own ScrollView.
+const MAX_PREVIEW_LENGTH = 16_000;
+const MAX_CHUNK_COUNT = 200;
 
 export function TranslationPreview({ text }: { text: string }): ReactNode {
   const { t } = useTranslation();
   const chunks = useMemo(() => splitBodyIntoChunks(text), [text]);
+  const visibleChunks = chunks
+    .slice(0, MAX_CHUNK_COUNT)
+    .filter(chunk => chunk.end <= MAX_PREVIEW_LENGTH);
 
   useAnnouncement(t('translation.ready'));
   return (
@@ -20,7 +25,7 @@ export function TranslationPreview({ text }: { text: string }): ReactNode {
       style={StyleSheet.absoluteFill}
       contentContainerStyle={styles.content}
     >
-      {chunks.slice(0, MAX_CHUNK_COUNT).map(chunk => (
+      {visibleChunks.map(chunk => (
         <Text
           key={chunk.start}
           variant="reading"
@@ -33,7 +38,7 @@ export function TranslationPreview({ text }: { text: string }): ReactNode {
           {chunk.text}
         </Text>
       ))}
-      {chunks.length > MAX_CHUNK_COUNT && (
+      {visibleChunks.length < chunks.length && (
         <Text
           variant="secondary"
           color="onSurfaceVariant"
