@@ -41,9 +41,9 @@ export function TranslateSheet({
     null,
   );
 
-  function handleApply(translation: AppliedTranslation): void {
+  function handleApply(mode: AppliedTranslation['mode'], text: string): void {
     runExclusiveTask(async () => {
-      if (await onApply(translation)) {
+      if (await onApply({ mode, text, language: pair.target })) {
         onClose();
       }
     });

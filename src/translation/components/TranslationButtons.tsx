@@ -9,7 +9,7 @@ import type { TranslationState } from '../useTranslationRequest';
 interface TranslationButtonsProps {
   state: TranslationState;
   onStart: () => void;
-  onApply: (translation: AppliedTranslation) => void;
+  onApply: (mode: AppliedTranslation['mode'], text: string) => void;
   onClose: () => void;
 }
 
@@ -39,12 +39,12 @@ export function TranslationButtons({
           <Button
             label={t('translation.addBelow')}
             tone="primary"
-            onPress={() => onApply({ mode: 'addBelow', text: state.text })}
+            onPress={() => onApply('addBelow', state.text)}
             style={styles.button}
           />
           <Button
             label={t('translation.replace')}
-            onPress={() => onApply({ mode: 'replace', text: state.text })}
+            onPress={() => onApply('replace', state.text)}
             style={styles.button}
           />
         </View>
