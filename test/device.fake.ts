@@ -6,6 +6,7 @@ export interface FakeDevice extends Device {
   regionCode: string | null;
   hapticEffects: HapticEffect[];
   openedUrls: string[];
+  isScreenKeptAwake: boolean;
   /** Returns whether a listener consumed the press. */
   pressBackButton(): boolean;
   setForeground(isInForeground: boolean): void;
@@ -20,6 +21,7 @@ export function createFakeDevice(): FakeDevice {
     regionCode: 'US',
     hapticEffects: [],
     openedUrls: [],
+    isScreenKeptAwake: false,
     createUuid: () => randomUUID(),
     getLanguageTags: () => device.languageTags,
     getRegionCode: () => device.regionCode,
@@ -27,6 +29,12 @@ export function createFakeDevice(): FakeDevice {
       device.openedUrls.push(url);
     },
     playHaptic: effect => device.hapticEffects.push(effect),
+    keepScreenAwake() {
+      device.isScreenKeptAwake = true;
+      return () => {
+        device.isScreenKeptAwake = false;
+      };
+    },
     addForegroundListener(listener) {
       listeners.add(listener);
       return () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, notificationAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { AppState, BackHandler, Linking, Platform } from 'react-native';
 import type { Device } from './types';
@@ -15,6 +16,12 @@ export function createDeviceAdapter(): Device {
     },
     playHaptic(effect) {
       void (effect === 'success' ? notificationAsync() : impactAsync());
+    },
+    keepScreenAwake() {
+      const tag = randomUUID();
+      // Both calls reject on Android if the activity is destroyed.
+      activateKeepAwakeAsync(tag).catch(() => undefined);
+      return () => void deactivateKeepAwake(tag).catch(() => undefined);
     },
     addBackButtonListener(listener) {
       const subscription = BackHandler.addEventListener(

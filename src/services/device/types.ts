@@ -9,6 +9,8 @@ export interface Device {
   getRegionCode(): string | null;
   openUrl(url: string): Promise<void>;
   playHaptic(effect: HapticEffect): void;
+  /** Disables the auto-lock until the returned function is called. */
+  keepScreenAwake(): () => void;
   /** Returns the function that removes `listener`. */
   addForegroundListener(
     listener: (isInForeground: boolean) => void,
