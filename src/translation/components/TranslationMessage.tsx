@@ -4,6 +4,7 @@ import type { IconSource } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useIsPhoneLandscape } from '../../components/useIsPhoneLandscape';
 import { spacing, type Tone } from '../../theme';
 
 interface TranslationMessageProps {
@@ -19,10 +20,13 @@ export function TranslationMessage({
   title,
   description,
 }: TranslationMessageProps): ReactNode {
+  const isPhoneLandscape = useIsPhoneLandscape();
   useAnnouncement(title);
   return (
     <View style={styles.message}>
-      <IconTile icon={icon} tone={tone} variant="large" />
+      {!isPhoneLandscape && (
+        <IconTile icon={icon} tone={tone} variant="large" />
+      )}
       <Text variant="title" align="center" style={styles.title}>
         {title}
       </Text>
