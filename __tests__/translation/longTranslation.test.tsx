@@ -63,16 +63,27 @@ test('nothing can be applied if one part fails', async () => {
   expect(screen.queryByRole('button', { name: 'Replace' })).toBeNull();
 });
 
-test('Try again continues from the part that failed', async () => {
-  const services = await startThreePartTranslation();
-  services.translator.outcome = 'error';
-  await advanceTime(3 * REQUEST_DURATION_MS);
-  services.translator.outcome = 'success';
-  await pressButton('Try again');
-  await advanceTime(3 * REQUEST_DURATION_MS);
-  expect(listSentTexts(services)).toEqual([FIRST, SECOND, SECOND, THIRD]);
-  await pressButton('Replace');
-  expect(readDrafts(services)[0]?.body).toBe(EXPECTED_TRANSLATION);
+describe('Try again after the second part failed', () => {
+  async function retryTranslation() {
+    const services = await startThreePartTranslation();
+    services.translator.outcome = 'error';
+    await advanceTime(3 * REQUEST_DURATION_MS);
+    services.translator.outcome = 'success';
+    await pressButton('Try again');
+    await advanceTime(3 * REQUEST_DURATION_MS);
+    return services;
+  }
+
+  test('does not resend the first part', async () => {
+    const services = await retryTranslation();
+    expect(listSentTexts(services)).toEqual([FIRST, SECOND, SECOND, THIRD]);
+  });
+
+  test('gives the whole translation', async () => {
+    const services = await retryTranslation();
+    await pressButton('Replace');
+    expect(readDrafts(services)[0]?.body).toBe(EXPECTED_TRANSLATION);
+  });
 });
 
 test('a lower limit of the endpoint makes smaller parts', async () => {

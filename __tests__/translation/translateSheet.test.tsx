@@ -44,6 +44,13 @@ test('a free user can replace the text with its translation', async () => {
   expect(getBodyInput()).toHaveDisplayValue('[es] Cells');
 });
 
+test('Add below is confirmed', async () => {
+  await renderEditor();
+  await startTranslation();
+  await pressButton('Add below');
+  expect(screen.getByText(/Translation added below/)).toBeOnTheScreen();
+});
+
 test('a double tap on Add below appends the translation once', async () => {
   await renderEditor({ body: 'Cells' });
   await startTranslation();

@@ -14,6 +14,7 @@ export const translation = {
   previewTruncated:
     'This preview shows the beginning. Replace and Add below use the whole translation.',
   addBelow: 'Add below',
+  addedBelow: 'Translation added below your text.',
   replace: 'Replace',
   failures: {
     offline: 'Translation unavailable offline',

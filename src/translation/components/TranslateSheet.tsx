@@ -7,6 +7,8 @@ import { Caption } from '../../components/Caption';
 import { useExclusiveTask } from '../../components/useExclusiveTask';
 import type { AppliedTranslation } from '../../drafts/applyTranslation';
 import type { NoteContent } from '../../library/types';
+import { useAppDispatch } from '../../store/hooks';
+import { snackbarShown } from '../../store/snackbarSlice';
 import { createStyleHook, radius, spacing } from '../../theme';
 import type { LanguagePair } from '../languagePair';
 import { useLanguagePair } from '../useLanguagePair';
@@ -33,6 +35,7 @@ export function TranslateSheet({
 }: TranslateSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const dispatch = useAppDispatch();
   const runExclusiveTask = useExclusiveTask();
   const { state, languages, startTranslation, resetTranslation } =
     useTranslationRequest(content.body);
@@ -43,8 +46,14 @@ export function TranslateSheet({
 
   function handleApply(mode: AppliedTranslation['mode'], text: string): void {
     runExclusiveTask(async () => {
-      if (await onApply({ mode, text, language: pair.target })) {
-        onClose();
+      const isApplied = await onApply({ mode, text, language: pair.target });
+      if (!isApplied) {
+        return;
+      }
+      onClose();
+      // The end of a long note is off screen, so nothing else shows the change.
+      if (mode === 'addBelow') {
+        dispatch(snackbarShown({ message: t('translation.addedBelow') }));
       }
     });
   }
