@@ -8,7 +8,7 @@ export interface HighlightRange extends TextRange {
   isActive?: boolean;
 }
 
-interface HighlightsProps {
+export interface HighlightsProps {
   text: string;
   /** Sorted and disjoint. */
   ranges: HighlightRange[];

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import type { NoteChunk } from '../noteChunks';
 import { isMatchInChunk, type NoteMatch } from '../noteMatches';
-import { Highlights } from './Highlights';
 import { SelectableText } from './SelectableText';
 
 export const NOTE_HORIZONTAL_PADDING = spacing.xxl;
@@ -31,11 +30,10 @@ export const NoteChunkRow = memo(function NoteChunkRow({
   return (
     <View style={[styles.row, chunk.isParagraphStart && styles.paragraphStart]}>
       <SelectableText
-        key={chunk.text}
+        text={chunk.text}
+        ranges={ranges}
         style={chunk.isRightToLeft && styles.rightToLeft}
-      >
-        <Highlights text={chunk.text} ranges={ranges} />
-      </SelectableText>
+      />
     </View>
   );
 });
