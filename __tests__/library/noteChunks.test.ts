@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   MAX_CHUNK_LENGTH,
+  PREFERRED_CHUNK_LENGTH,
   splitBodyIntoChunks,
   type NoteChunk,
 } from '../../src/library/noteChunks';
@@ -9,6 +10,7 @@ const bodyArbitrary = fc.string({
   unit: fc.constantFrom(
     ...['word ', 'End. ', '\n', '\n\n', '\r\n', '  ', '光', '🧬'],
     'x'.repeat(500),
+    'y'.repeat(2000),
   ),
   maxLength: 60,
   size: 'max',
@@ -55,7 +57,24 @@ test('a blank line ends a chunk and a single line break does not', () => {
 
 test('only the first chunk of a long paragraph starts it', () => {
   const chunks = splitBodyIntoChunks('x'.repeat(MAX_CHUNK_LENGTH + 1));
-  expect(chunks.map(chunk => chunk.isParagraphStart)).toEqual([true, false]);
+  expect(chunks.map(chunk => chunk.isParagraphStart)).toEqual([
+    true,
+    false,
+    false,
+    false,
+  ]);
+});
+
+test('a line of a whole book page stays in one chunk', () => {
+  const line = 'A sentence. '.repeat(200).trim();
+  const chunks = splitBodyIntoChunks(`Heading\n${line}\nFooter`);
+  expect(chunks.map(chunk => chunk.text)).toEqual(['Heading', line, 'Footer']);
+});
+
+test('a long list is divided between its lines', () => {
+  const item = 'x '.repeat(PREFERRED_CHUNK_LENGTH / 4).trim();
+  const chunks = splitBodyIntoChunks(`${item}\n${item}\n${item}`);
+  expect(chunks.map(chunk => chunk.text)).toEqual([`${item}\n${item}`, item]);
 });
 
 test.each([
