@@ -92,3 +92,12 @@ test('each match in a paragraph of many screens comes into view', async ({
     await pressButton(page, 'Next match');
   }
 });
+
+test('Find focuses a bar that a search opened', async ({ page }) => {
+  await openLibrary(page);
+  await openLongNoteFromSearch(page, 'mitoch');
+  await pressButton(page, 'Find in note');
+  await expect(
+    page.getByRole('searchbox', { name: 'Find in note' }),
+  ).toBeFocused();
+});

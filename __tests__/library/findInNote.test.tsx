@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { createNote } from '../../test/library';
 import {
   enterSearchText,
@@ -86,4 +87,32 @@ test('closing the bar removes the highlights', async () => {
   await findInNote('cycle');
   await pressButton('Close find');
   expect(screen.queryAllByTestId(/match/)).toEqual([]);
+});
+
+// An iOS input ignores a change of style in text that has a fallback font.
+test('a step remounts the input of the paragraph with the match', async () => {
+  await renderNote({ body: '光合作用需要光' });
+  await pressButton('Find in note');
+  await enterSearchText('光');
+  const paragraph = screen.getByText('光合作用需要光');
+  await pressButton('Next match');
+  expect(paragraph).not.toBeOnTheScreen();
+});
+
+describe('while the keyboard is open', () => {
+  beforeEach(() => jest.mocked(useKeyboardState).mockReturnValue(true));
+  afterEach(() => jest.mocked(useKeyboardState).mockReturnValue(false));
+
+  test('the focused find bar replaces the toolbar', async () => {
+    await findInNote('cycle');
+    fireEvent(screen.getByRole('searchbox'), 'focus');
+    expect(screen.queryByRole('button', { name: 'Export' })).toBeNull();
+  });
+
+  test('the toolbar returns when the find bar closes', async () => {
+    await findInNote('cycle');
+    fireEvent(screen.getByRole('searchbox'), 'focus');
+    await pressButton('Close find');
+    expect(screen.getByRole('button', { name: 'Export' })).toBeOnTheScreen();
+  });
 });

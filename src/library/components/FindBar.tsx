@@ -1,9 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput as NativeTextInput } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { TextInput } from '../../components/TextInput';
@@ -17,13 +17,11 @@ import {
 } from '../../theme';
 import type { FindInNote } from './useFindInNote';
 
-interface FindBarProps {
-  find: FindInNote;
-}
-
 function MatchCount({
   find: { matches, activeMatch },
-}: FindBarProps): ReactNode {
+}: {
+  find: FindInNote;
+}): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = activeMatch
@@ -46,13 +44,26 @@ function MatchCount({
   );
 }
 
-export function FindBar({ find }: FindBarProps): ReactNode {
+interface FindBarProps {
+  find: FindInNote;
+  inputRef: Ref<NativeTextInput>;
+  onFocusChange: (isFocused: boolean) => void;
+  onClose: () => void;
+}
+
+export function FindBar({
+  find,
+  inputRef,
+  onFocusChange,
+  onClose,
+}: FindBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [initialText] = useState(find.searchText);
   return (
     <View style={styles.bar}>
       <TextInput
+        ref={inputRef}
         role="searchbox"
         accessibilityLabel={t('library.find.label')}
         placeholder={t('library.find.label')}
@@ -63,6 +74,8 @@ export function FindBar({ find }: FindBarProps): ReactNode {
         enterKeyHint="search"
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         onChangeText={find.changeInputText}
+        onFocus={() => onFocusChange(true)}
+        onBlur={() => onFocusChange(false)}
         style={styles.input}
       />
       {find.searchText !== '' && <MatchCount find={find} />}
@@ -80,11 +93,7 @@ export function FindBar({ find }: FindBarProps): ReactNode {
           />
         </>
       )}
-      <IconButton
-        icon={X}
-        label={t('library.find.close')}
-        onPress={find.close}
-      />
+      <IconButton icon={X} label={t('library.find.close')} onPress={onClose} />
     </View>
   );
 }
