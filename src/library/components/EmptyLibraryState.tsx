@@ -1,17 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { openCapture } from '../../drafts/openCapture';
+import { useAppDispatch } from '../../store/hooks';
 import { RecentlyDeletedButton } from './RecentlyDeletedButton';
 import { SOURCE_APPEARANCE } from './sourceAppearance';
-import { useAccessGate } from './useAccessGate';
 
 export function EmptyLibraryState(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const runGatedAction = useAccessGate();
+  const dispatch = useAppDispatch();
   return (
     <EmptyState
       icon={LibraryBig}
@@ -21,16 +20,12 @@ export function EmptyLibraryState(): ReactNode {
       <Button
         label={t('library.empty.record')}
         icon={SOURCE_APPEARANCE.voice.icon}
-        onPress={() =>
-          runGatedAction('record', () => navigation.navigate('Record'))
-        }
+        onPress={() => void dispatch(openCapture('record'))}
       />
       <Button
         label={t('library.empty.scan')}
         {...SOURCE_APPEARANCE.scan}
-        onPress={() =>
-          runGatedAction('scan', () => navigation.navigate('Scan'))
-        }
+        onPress={() => void dispatch(openCapture('scan'))}
       />
       <RecentlyDeletedButton />
     </EmptyState>
