@@ -28,6 +28,7 @@ beforeEach(() => {
 test.each([
   [40, 0, '40 sec'],
   [2892, 0, '48 min'],
+  [3600, 0, '1 hr'],
   [5400, 0, '1 hr 30 min'],
   [null, 1, '1 page'],
   [120, 3, '2 min · 3 pages'],

@@ -19,7 +19,7 @@ export function joinLabels(labels: (string | undefined)[]): string {
   return labels.filter(Boolean).join(' · ');
 }
 
-/** Returns "40 sec", "48 min" or "1 hr 30 min". */
+/** Returns "40 sec", "48 min", "1 hr" or "1 hr 30 min". */
 function formatRoundedDuration(durationSec: number): string {
   const seconds = Math.round(durationSec);
   if (seconds < 60) {
@@ -29,10 +29,13 @@ function formatRoundedDuration(durationSec: number): string {
   if (minutes < 60) {
     return i18n.t('library.duration.minutes', { minutes });
   }
-  return i18n.t('library.duration.hours', {
-    hours: Math.floor(minutes / 60),
-    minutes: minutes % 60,
-  });
+  return i18n.t(
+    `library.duration.${minutes % 60 === 0 ? 'hours' : 'hoursAndMinutes'}`,
+    {
+      hours: Math.floor(minutes / 60),
+      minutes: minutes % 60,
+    },
+  );
 }
 
 /** Returns "48 min", "3 pages", or both for a note that combines captures. */

@@ -8,7 +8,8 @@ export const library = {
   duration: {
     seconds: '{{seconds}} sec',
     minutes: '{{minutes}} min',
-    hours: '{{hours}} hr {{minutes}} min',
+    hours: '{{hours}} hr',
+    hoursAndMinutes: '{{hours}} hr {{minutes}} min',
   },
   previousWeek: 'Previous 7 days',
   sort: {
