@@ -17,6 +17,16 @@ test('a swipe reveals Delete, which removes the note', async ({ page }) => {
   await expect(getNoteRow(page, TITLE)).toBeHidden();
 });
 
+test('the next section moves up to replace a deleted one', async ({ page }) => {
+  const getHeadingBox = (name: string) =>
+    page.getByRole('heading', { name }).boundingBox();
+  const expectedBox = await getHeadingBox('Today');
+  await swipeRowLeft(getNoteRow(page, TITLE));
+  await pressButton(page, 'Delete');
+  await expect(getNoteRow(page, TITLE)).toBeHidden();
+  await expect.poll(() => getHeadingBox('Yesterday')).toEqual(expectedBox);
+});
+
 test('Undo returns the first note into view, closed', async ({ page }) => {
   await swipeRowLeft(getNoteRow(page, TITLE));
   await pressButton(page, 'Delete');

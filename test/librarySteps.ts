@@ -16,6 +16,7 @@ import {
 } from './testServices';
 
 export const SEARCH_DEBOUNCE_MS = 200;
+const ROW_REMOVAL_MS = 300;
 
 const NOTE_ROW_LABEL = /^(.*), (?:Recording|Scan|Imported photos), /;
 
@@ -58,6 +59,8 @@ export const openNote = (title: string) =>
 /** Selects a folder chip or an option of the open sheet. */
 export const selectOption = (name: string) => pressByRole('radio', name);
 
+export const waitForRowRemoval = () => advanceTime(ROW_REMOVAL_MS);
+
 /** Runs a swipe action as a screen reader does. */
 export async function runRowAction(
   title: string,
@@ -66,7 +69,7 @@ export async function runRowAction(
   fireEvent(getNoteRow(title), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
-  await advanceTime();
+  await waitForRowRemoval();
 }
 
 /** Replaces the text of the visible search field and waits for its results. */

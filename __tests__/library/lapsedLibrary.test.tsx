@@ -6,6 +6,7 @@ import {
   renderLibrary,
   renderNote,
   runRowAction,
+  waitForRowRemoval,
 } from '../../test/librarySteps';
 import { queryPaywall, subscribeOnPaywall } from '../../test/paywallSteps';
 import { pressButton } from '../../test/renderApp';
@@ -33,6 +34,7 @@ test('deleting the last note leaves it restorable', async () => {
   await runRowAction('Enzymes', 'delete');
   await pressButton('Recently deleted');
   await pressButton('Restore Enzymes');
+  await waitForRowRemoval();
   await pressButton('Back');
   expect(listNoteTitles()).toEqual(['Enzymes']);
 });

@@ -83,6 +83,14 @@ describe('on a full disk', () => {
     expect(listNoteTitles()).toEqual(['Enzymes']);
   });
 
+  test('a failed delete expands the collapsed row', async () => {
+    const services = await renderLibrary(content);
+    services.sqlite.isFull = true;
+    await runRowAction('Enzymes', 'delete');
+    await openNote('Enzymes');
+    expect(screen.getByRole('heading', { name: 'Enzymes' })).toBeOnTheScreen();
+  });
+
   test('a failed move is reported', async () => {
     const services = await renderLibrary(content);
     services.sqlite.isFull = true;

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createFolder, createNote } from '../../test/library';
-import { openNote, renderLibrary, renderNote } from '../../test/librarySteps';
+import {
+  openNote,
+  renderLibrary,
+  renderNote,
+  waitForRowRemoval,
+} from '../../test/librarySteps';
 import { openDeepLink, pressButton } from '../../test/renderApp';
 
 test('a note shows its title, date, badges and text', async () => {
@@ -80,6 +85,7 @@ test('a link to a deleted note shows it after it is restored', async () => {
   await openDeepLink(`sayleaf://note/${note.id}`);
   await pressButton('Recently deleted');
   await pressButton('Restore Enzymes');
+  await waitForRowRemoval();
   await pressButton('Back');
   expect(screen.getByRole('heading', { name: 'Enzymes' })).toBeOnTheScreen();
 });

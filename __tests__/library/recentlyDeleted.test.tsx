@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createNote, readNotes, seedLibrary } from '../../test/library';
-import { renderLibrary } from '../../test/librarySteps';
+import { renderLibrary, waitForRowRemoval } from '../../test/librarySteps';
 import { pressButton, renderApp, setForeground } from '../../test/renderApp';
 import { createTestServices, type TestServices } from '../../test/testServices';
 
@@ -28,6 +28,7 @@ test('each note shows how long it is kept', async () => {
 test('Restore returns the note to the library', async () => {
   const services = await renderRecentlyDeleted();
   await pressButton('Restore Enzymes');
+  await waitForRowRemoval();
   expect(screen.queryByText('Enzymes')).toBeNull();
   expect(await readNotes(services)).toEqual([enzymes]);
 });
@@ -36,6 +37,7 @@ test('a confirmed permanent deletion removes only that note', async () => {
   const services = await renderRecentlyDeleted();
   await pressButton('Delete forever: Enzymes');
   await pressButton('Delete forever');
+  await waitForRowRemoval();
   expect(screen.queryByText('Enzymes')).toBeNull();
   expect(await countDeletedNotes(services)).toBe(1);
 });
@@ -62,6 +64,7 @@ test.each([
   services.sqlite.isFull = true;
   await pressButton(buttonName);
   await pressButton('Delete forever');
+  await waitForRowRemoval();
   expect(screen.getByText(message)).toBeOnTheScreen();
 });
 

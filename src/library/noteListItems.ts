@@ -20,6 +20,7 @@ export interface NoteListItem {
   note: NoteSummary;
   /** Set on the first note of a date section. */
   heading?: string;
+  isSectionEnd: boolean;
   /** The time if the section heading names the day, otherwise the day. */
   dateLabel: string;
 }
@@ -48,12 +49,17 @@ export function createNoteListItems(
   { searchText, sortOrder }: NoteQuery,
 ): NoteListItem[] {
   if (searchText !== '' || sortOrder === 'title') {
-    return notes.map(note => ({ note, dateLabel: formatDay(note.createdAt) }));
+    return notes.map(note => ({
+      note,
+      isSectionEnd: false,
+      dateLabel: formatDay(note.createdAt),
+    }));
   }
   const items = notes.map(note => ({ note, ...getDateLabels(note.createdAt) }));
-  return items.map((item, index) =>
-    item.heading === items[index - 1]?.heading
-      ? { ...item, heading: undefined }
-      : item,
-  );
+  return items.map((item, index) => ({
+    ...item,
+    heading:
+      item.heading === items[index - 1]?.heading ? undefined : item.heading,
+    isSectionEnd: item.heading !== items[index + 1]?.heading,
+  }));
 }

@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native';
 import { Caption } from '../../components/Caption';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
-import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { purgeNote, restoreNote } from '../libraryThunks';
 import {
@@ -15,10 +14,12 @@ import {
   type NoteQuery,
   type NoteSummary,
 } from '../types';
+import { Collapsible } from './Collapsible';
 import { DeletedNoteRow } from './DeletedNoteRow';
 import { LoadFailedState } from './LoadFailedState';
 import { PurgeDialog } from './PurgeDialog';
 import { useNotePages } from './useNotePages';
+import { useRowRemoval } from './useRowRemoval';
 
 const DELETED_NOTES_QUERY: NoteQuery = {
   scope: { kind: 'deleted' },
@@ -28,8 +29,8 @@ const DELETED_NOTES_QUERY: NoteQuery = {
 
 export function DeletedNoteList(): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const { notes, isError, loadNextPage } = useNotePages(DELETED_NOTES_QUERY);
+  const { isRowCollapsed, removeRow } = useRowRemoval();
   const [noteToPurge, setNoteToPurge] = useState<NoteSummary | null>(null);
   const retentionMessage = t('library.recentlyDeleted.retention', {
     days: DELETED_NOTE_RETENTION_DAYS,
@@ -57,11 +58,13 @@ export function DeletedNoteList(): ReactNode {
         data={notes}
         keyExtractor={note => note.id}
         renderItem={({ item: note }) => (
-          <DeletedNoteRow
-            note={note}
-            onRestore={() => void dispatch(restoreNote(note.id))}
-            onPurge={() => setNoteToPurge(note)}
-          />
+          <Collapsible isCollapsed={isRowCollapsed(note.id)}>
+            <DeletedNoteRow
+              note={note}
+              onRestore={() => void removeRow(note.id, restoreNote)}
+              onPurge={() => setNoteToPurge(note)}
+            />
+          </Collapsible>
         )}
         ListHeaderComponent={
           <Caption
@@ -77,7 +80,7 @@ export function DeletedNoteList(): ReactNode {
           title={t('library.recentlyDeleted.purgeTitle', {
             title: noteToPurge.title,
           })}
-          onConfirm={() => void dispatch(purgeNote(noteToPurge.id))}
+          onConfirm={() => void removeRow(noteToPurge.id, purgeNote)}
           onClose={() => setNoteToPurge(null)}
         />
       )}

@@ -15,10 +15,9 @@ import { NoteList } from './NoteList';
 import { useCurrentDay } from './useCurrentDay';
 import { useDebouncedSearchText } from './useDebouncedSearchText';
 import { useNotePages } from './useNotePages';
+import { useRowRemoval } from './useRowRemoval';
 
 const ALL_NOTES: NoteScope = { kind: 'all' };
-/** The search field and the chips share a row if each gets this width. */
-const MIN_FILTER_WIDTH = 280;
 
 interface QueryResultsProps {
   query: NoteQuery;
@@ -31,6 +30,7 @@ function QueryResults({
 }: QueryResultsProps): ReactNode {
   const currentDay = useCurrentDay();
   const { notes, loadedQuery, isError, loadNextPage } = useNotePages(query);
+  const rowRemoval = useRowRemoval();
   if (isError) {
     return <LoadFailedState />;
   }
@@ -47,13 +47,19 @@ function QueryResults({
       key={currentDay}
       notes={notes}
       query={loadedQuery}
+      rowRemoval={rowRemoval}
       onEndReached={loadNextPage}
     />
   );
 }
 
+interface NoteBrowserProps {
+  /** If set, they share one row with the search field and the chips. */
+  buttons?: ReactNode;
+}
+
 /** The search field, the folder chips and the notes that match them. */
-export function NoteBrowser(): ReactNode {
+export function NoteBrowser({ buttons }: NoteBrowserProps): ReactNode {
   const { t } = useTranslation();
   const { sortOrder } = useAppSelector(selectSettings);
   const { data: folders = [] } = useListFoldersQuery();
@@ -70,21 +76,18 @@ export function NoteBrowser(): ReactNode {
 
   return (
     <>
-      <View style={styles.filters}>
-        <View style={styles.filter}>
-          <SearchField
-            label={t('library.search')}
-            onChangeText={changeInputText}
-            style={styles.searchField}
-          />
-        </View>
-        <View style={styles.filter}>
-          <FolderChips
-            folders={folders}
-            scope={scope}
-            onSelect={setSelectedScope}
-          />
-        </View>
+      <View style={buttons ? styles.filterRow : styles.filterColumn}>
+        <SearchField
+          label={t('library.search')}
+          onChangeText={changeInputText}
+          style={buttons ? styles.rowSearchField : styles.columnSearchField}
+        />
+        <FolderChips
+          folders={folders}
+          scope={scope}
+          onSelect={setSelectedScope}
+        />
+        {buttons}
       </View>
       <QueryResults
         query={query}
@@ -95,12 +98,14 @@ export function NoteBrowser(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  filters: {
+  filterColumn: { gap: spacing.sm },
+  columnSearchField: { marginHorizontal: spacing.gutter },
+  filterRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    rowGap: spacing.sm,
+    gap: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingEnd: spacing.xs,
   },
-  filter: { width: MIN_FILTER_WIDTH, flexGrow: 1 },
-  searchField: { marginHorizontal: spacing.gutter },
+  rowSearchField: { width: '35%', marginStart: spacing.gutter },
 });

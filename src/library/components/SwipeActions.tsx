@@ -32,7 +32,6 @@ interface SwipeActionsProps {
   /** The horizontal offset of the row; negative while it is open. */
   translation: SharedValue<number>;
   isOpen: boolean;
-  onAction: (name: string) => void;
 }
 
 /** Buttons that follow the right edge of a swiped row. */
@@ -40,7 +39,6 @@ export function SwipeActions({
   actions,
   translation,
   isOpen,
-  onAction,
 }: SwipeActionsProps): ReactNode {
   const palette = usePalette();
   const width = actions.length * (BUTTON_WIDTH + spacing.sm);
@@ -51,11 +49,11 @@ export function SwipeActions({
   return (
     <Animated.View style={[styles.actions, { width }, slideStyle]}>
       {isOpen &&
-        actions.map(({ name, label, icon, tone }) => (
+        actions.map(({ name, label, icon, tone, run }) => (
           <Touchable
             key={name}
             accessibilityLabel={label}
-            onPress={() => onAction(name)}
+            onPress={run}
             style={[
               styles.button,
               { backgroundColor: palette[tones[tone].background] },

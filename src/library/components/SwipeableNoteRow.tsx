@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { getBaseLanguageName } from '../../i18n/languageNames';
-import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../theme';
-import { deleteNote } from '../libraryThunks';
 import { formatNoteLength, joinLabels } from '../noteLabels';
 import type { NoteSummary } from '../types';
 import { NoteRow } from './NoteRow';
@@ -23,12 +21,13 @@ interface SwipeableNoteRowProps {
   searchText: string;
   /** True from the start of a swipe. The row closes when it becomes false. */
   isOpen: boolean;
-  onOpen: () => void;
-  onClose: () => void;
-  onMove: () => void;
+  onOpen: (noteId: string) => void;
+  onClose: (noteId: string) => void;
+  onMove: (note: NoteSummary) => void;
+  onDelete: (noteId: string) => void;
 }
 
-export function SwipeableNoteRow({
+export const SwipeableNoteRow = memo(function SwipeableNoteRow({
   note,
   dateLabel,
   searchText,
@@ -36,9 +35,9 @@ export function SwipeableNoteRow({
   onOpen,
   onClose,
   onMove,
+  onDelete,
 }: SwipeableNoteRowProps): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const folderName = useFolderName(note.folderId);
   const swipeableRef = useRef<SwipeableMethods>(null);
@@ -55,19 +54,18 @@ export function SwipeableNoteRow({
       label: t('library.move.button'),
       icon: FolderInput,
       tone: 'secondary',
-      run: onMove,
+      run: () => onMove(note),
     },
     {
       name: 'delete',
       label: t('common.delete'),
       icon: Trash,
       tone: 'error',
-      run: () => void dispatch(deleteNote(note.id)),
+      run: () => onDelete(note.id),
     },
   ];
 
   function runAction(name: string): void {
-    onClose();
     actions.find(action => action.name === name)?.run();
   }
 
@@ -83,15 +81,14 @@ export function SwipeableNoteRow({
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={onOpen}
-      onSwipeableWillOpen={onOpen}
-      onSwipeableClose={onClose}
+      onSwipeableOpenStartDrag={() => onOpen(note.id)}
+      onSwipeableWillOpen={() => onOpen(note.id)}
+      onSwipeableClose={() => onClose(note.id)}
       renderRightActions={(_progress, translation) => (
         <SwipeActions
           actions={actions}
           translation={translation}
           isOpen={isOpen}
-          onAction={runAction}
         />
       )}
       childrenContainerStyle={styles.row}
@@ -115,6 +112,6 @@ export function SwipeableNoteRow({
       />
     </Swipeable>
   );
-}
+});
 
 const styles = StyleSheet.create({ row: { marginHorizontal: spacing.gutter } });
