@@ -96,9 +96,12 @@ for (const noteId of ['chinese', 'arabic', 'missing']) {
 }
 
 test('library in landscape', async ({ page }) => {
-  await page.setViewportSize({ width: 844, height: 500 });
+  await page.setViewportSize({ width: 844, height: 422 });
   await openLibrary(page, `${SAMPLE_OPTIONS}&orientation=landscape`);
   await captureScreen(page, 'library-landscape');
+  await searchNotes(page, 'mitoch');
+  await getNoteRow(page, TITLE).getByTestId('match').click();
+  await captureScreen(page, 'note-landscape');
 });
 
 test('library that cannot be read', async ({ page }) => {

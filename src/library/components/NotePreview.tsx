@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
+import { useIsPhoneLandscape } from '../../components/useIsPhoneLandscape';
 import { spacing } from '../../theme';
 import { findMatchRanges } from '../../utils/searchText';
 import type { NoteSummary } from '../types';
@@ -23,18 +24,23 @@ export function NotePreview({
   searchText = '',
   isCompact,
 }: NotePreviewProps): ReactNode {
+  const maxLineCount = useIsPhoneLandscape() || isCompact ? 1 : 2;
   return (
     <View style={[styles.preview, isCompact && styles.compactPreview]}>
       <IconTile {...SOURCE_APPEARANCE[source]} />
       <View style={styles.labels}>
-        <Text variant="title" numberOfLines={isCompact ? 1 : 2}>
+        <Text variant="title" numberOfLines={maxLineCount}>
           <Highlights
             text={title}
             ranges={findMatchRanges(title, searchText)}
           />
         </Text>
         {!isCompact && snippet !== '' && (
-          <Text variant="secondary" color="onSurfaceVariant" numberOfLines={2}>
+          <Text
+            variant="secondary"
+            color="onSurfaceVariant"
+            numberOfLines={maxLineCount}
+          >
             <Highlights
               text={snippet}
               ranges={findMatchRanges(snippet, searchText)}
