@@ -42,6 +42,8 @@ test.each([
   ['AND', 'sand'],
   ['NEAR(', 'linear(x)'],
   ['🧬', 'genes🧬🔬'],
+  ['q', 'q🧬'],
+  ['粒🧬', '线粒🧬'],
   ['❤️', 'I ❤ it'],
   ['粒', '线粒体是细胞'],
   ['细胞', '线粒体是细胞'],
@@ -70,6 +72,10 @@ test.each([
   ['🧬', '🧪'],
 ])('%s does not find %s', async (searchText, body) => {
   expect(await searchBody(body, searchText)).toEqual([]);
+});
+
+test('an unpaired surrogate does not find half of an emoji', async () => {
+  expect(await searchBody('🧬', '🧬'.slice(1))).toEqual([]);
 });
 
 test('a pasted page of distinct words finds its note', async () => {

@@ -38,7 +38,7 @@ const SCHEMA_VERSION_1 = `
 
   CREATE VIRTUAL TABLE searchIndex USING fts5(
     tokens,
-    content = '', contentless_delete = 1, detail = none, prefix = '1 2',
+    content = '', contentless_delete = 1, detail = none,
     tokenize = "ascii tokenchars '!""#$%&''()*+,-./:;<=>?@[\\]^_\`{|}~'"
   );
   CREATE TRIGGER removeFromSearchIndex AFTER DELETE ON notes BEGIN
