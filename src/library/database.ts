@@ -5,11 +5,13 @@ import { queryNumber } from './queryNumber';
 import { getStorageErrorCode, StorageError } from './storageError';
 
 // journal_size_limit shrinks the write-ahead log after a large transaction.
+// secure_delete overwrites removed text, which would otherwise stay in free pages.
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA journal_size_limit = 4194304;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
 `;
 
 type DatabaseTask<Result> = (connection: SqlConnection) => Promise<Result>;

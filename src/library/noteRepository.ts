@@ -47,6 +47,20 @@ export function createNoteRepository(database: Database): NoteRepository {
     );
   }
 
+  async function purgeNotes(
+    condition: string,
+    parameters?: SqlValue[],
+  ): Promise<void> {
+    await commitStatement(`DELETE FROM notes WHERE ${condition}`, parameters);
+    // The write-ahead log still holds the text. If the checkpoint fails, the
+    // deletion is committed anyway and the next purge repeats the checkpoint.
+    await database
+      .runExclusive(connection =>
+        connection.executeScript('PRAGMA wal_checkpoint(TRUNCATE)'),
+      )
+      .catch(() => undefined);
+  }
+
   return {
     upsertNote: note =>
       database.runTransaction(connection => writeNote(connection, note)),
@@ -99,17 +113,10 @@ export function createNoteRepository(database: Database): NoteRepository {
       ]),
 
     purgeNote: noteId =>
-      commitStatement(
-        'DELETE FROM notes WHERE id = ? AND deletedAt IS NOT NULL',
-        [noteId],
-      ),
+      purgeNotes('id = ? AND deletedAt IS NOT NULL', [noteId]),
 
-    purgeDeletedNotes: () =>
-      commitStatement('DELETE FROM notes WHERE deletedAt IS NOT NULL'),
+    purgeDeletedNotes: () => purgeNotes('deletedAt IS NOT NULL'),
 
-    purgeExpiredNotes: () =>
-      commitStatement('DELETE FROM notes WHERE deletedAt <= ?', [
-        getPurgeCutoff(),
-      ]),
+    purgeExpiredNotes: () => purgeNotes('deletedAt <= ?', [getPurgeCutoff()]),
   };
 }
