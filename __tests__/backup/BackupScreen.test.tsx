@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, truncateSync, writeFileSync } from 'node:fs';
+import { readdirSync, truncateSync, writeFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import {
   createBackupFile,
@@ -76,19 +76,40 @@ describe('backing up as a lapsed user', () => {
     expect(listCachedFiles()).toEqual([]);
   });
 
-  test('keeps the cached file until the next launch on Android', async () => {
-    services.device.platform = 'android';
-    await pressButton('Back up now');
-    expect(existsSync(services.shareSheet.sharedFiles[0]!.path)).toBe(true);
-    await screen.unmountAsync();
-    await renderApp({ services: createTestServices(services.fileSystem) });
-    expect(listCachedFiles()).toEqual([]);
-  });
-
   test('explains a full disk', async () => {
     services.sqlite.isFull = true;
     await pressButton('Back up now');
     expect(screen.getByText(/Your phone is out of space/)).toBeOnTheScreen();
+  });
+});
+
+describe('the cached backup on Android', () => {
+  const listBackupFiles = () =>
+    readdirSync(`${services.fileSystem.cacheDirectory}/backup`);
+
+  beforeEach(async () => {
+    await openBackupScreen(CONTENT);
+    services.device.platform = 'android';
+  });
+
+  test('is kept if the share sheet reports a dismissal', async () => {
+    services.shareSheet.shareFile = async () => ({ isShared: false });
+    await pressButton('Back up now');
+    expect(listBackupFiles()).toHaveLength(1);
+  });
+
+  test('is kept during a restore', async () => {
+    await pressButton('Back up now');
+    await selectBackup();
+    await pressButton('Close');
+    expect(listBackupFiles()).toHaveLength(1);
+  });
+
+  test('is removed at the next launch', async () => {
+    await pressButton('Back up now');
+    await screen.unmountAsync();
+    await renderApp({ services: createTestServices(services.fileSystem) });
+    expect(listCachedFiles()).toEqual([]);
   });
 });
 

@@ -1,31 +1,34 @@
 import type { FileSystem } from '../services/fileSystem/types';
 
-function getBackupDirectory(fileSystem: FileSystem): string {
-  return `${fileSystem.cacheDirectory}/backup`;
+/** Separate, so that a restore never removes a backup that another app is still reading. */
+type WorkingDirectory = 'backup' | 'restore';
+
+export function getWorkingPath(
+  fileSystem: FileSystem,
+  directory: WorkingDirectory,
+): string {
+  return `${fileSystem.cacheDirectory}/${directory}`;
 }
 
 /** The cached copy of the file that the user selected. */
 export function getRestorePath(fileSystem: FileSystem): string {
-  return getBackupPath(fileSystem, 'restore.sqlite');
+  return `${getWorkingPath(fileSystem, 'restore')}/selected.sqlite`;
 }
 
-export function getBackupPath(
+export async function resetWorkingDirectory(
   fileSystem: FileSystem,
-  fileName: string,
-): string {
-  return `${getBackupDirectory(fileSystem)}/${fileName}`;
-}
-
-export async function resetBackupDirectory(
-  fileSystem: FileSystem,
+  directory: WorkingDirectory,
 ): Promise<void> {
-  await fileSystem.removePath(getBackupDirectory(fileSystem));
-  await fileSystem.createDirectory(getBackupDirectory(fileSystem));
+  await fileSystem.removePath(getWorkingPath(fileSystem, directory));
+  await fileSystem.createDirectory(getWorkingPath(fileSystem, directory));
 }
 
-export async function removeBackupFiles(fileSystem: FileSystem): Promise<void> {
+export async function removeWorkingDirectory(
+  fileSystem: FileSystem,
+  directory: WorkingDirectory,
+): Promise<void> {
   try {
-    await fileSystem.removePath(getBackupDirectory(fileSystem));
+    await fileSystem.removePath(getWorkingPath(fileSystem, directory));
   } catch {
     // The next launch tries again.
   }

@@ -1,15 +1,22 @@
-import { isAnyOf } from '@reduxjs/toolkit';
 import { appLaunched } from '../store/lifecycleSlice';
 import type { StartListening } from '../store/types';
-import { removeBackupFiles } from './backupFiles';
+import { removeWorkingDirectory } from './backupFiles';
 import { backupDialogClosed, selectBackup } from './backupSlice';
 
 export function addBackupListeners(startListening: StartListening): void {
   startListening({
-    matcher: isAnyOf(appLaunched, backupDialogClosed),
+    actionCreator: appLaunched,
+    async effect(_action, { extra }) {
+      await removeWorkingDirectory(extra.fileSystem, 'backup');
+      await removeWorkingDirectory(extra.fileSystem, 'restore');
+    },
+  });
+
+  startListening({
+    actionCreator: backupDialogClosed,
     async effect(_action, { getState, extra }) {
       if (selectBackup(getState()).status === 'idle') {
-        await removeBackupFiles(extra.fileSystem);
+        await removeWorkingDirectory(extra.fileSystem, 'restore');
       }
     },
   });

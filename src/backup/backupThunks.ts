@@ -7,10 +7,10 @@ import { trackEvent } from '../settings/trackEvent';
 import { snackbarShown } from '../store/snackbarSlice';
 import type { AppThunk } from '../store/types';
 import {
-  getBackupPath,
   getRestorePath,
-  removeBackupFiles,
-  resetBackupDirectory,
+  getWorkingPath,
+  removeWorkingDirectory,
+  resetWorkingDirectory,
 } from './backupFiles';
 import type { BackupFileErrorCode, ProgressListener } from './backupFormat';
 import {
@@ -52,7 +52,10 @@ function runTask(
     try {
       dispatch(backupTaskSettled(await dispatch(createThunk(reportProgress))));
     } catch (error) {
-      await removeBackupFiles(fileSystem);
+      await removeWorkingDirectory(
+        fileSystem,
+        task === 'backup' ? 'backup' : 'restore',
+      );
       const errorCode =
         task === 'inspection'
           ? getInspectionErrorCode(error)
@@ -74,16 +77,16 @@ export function backUpLibrary(): AppThunk<Promise<void>> {
     const createdAt = new Date().toISOString();
     const title = i18n.t('backup.fileTitle');
     const fileName = createFileName({ title, createdAt }, 'sqlite');
-    const path = getBackupPath(fileSystem, fileName);
-    await resetBackupDirectory(fileSystem);
+    const path = `${getWorkingPath(fileSystem, 'backup')}/${fileName}`;
+    await resetWorkingDirectory(fileSystem, 'backup');
     const noteCount = await writeBackup(database, path, onProgress);
     assertBackupSize(await fileSystem.getFileSize(path));
 
     const { isShared } = await shareSheet.shareFile(path, BACKUP_MIME_TYPE);
     // Android's share sheet resolves before the other app has read the file,
-    // so there the next launch removes it.
-    if (!isShared || device.platform === 'ios') {
-      await removeBackupFiles(fileSystem);
+    // and can report a share as dismissed, so there the next launch removes it.
+    if (device.platform === 'ios') {
+      await removeWorkingDirectory(fileSystem, 'backup');
     }
     if (isShared) {
       device.playHaptic('success');
@@ -107,7 +110,7 @@ export function pickBackup(): AppThunk<Promise<void>> {
       onProgress(0);
       assertBackupSize(file.byteCount ?? 0);
       const path = getRestorePath(extra.fileSystem);
-      await resetBackupDirectory(extra.fileSystem);
+      await resetWorkingDirectory(extra.fileSystem, 'restore');
       await file.saveCopy(path).catch(() => {
         throw new StorageError<BackupFileErrorCode>('unreadable');
       });
@@ -124,7 +127,7 @@ export function confirmRestore(
     'restore',
     onProgress => async (dispatch, _getState, extra) => {
       await restoreBackup(extra, getRestorePath(extra.fileSystem), onProgress);
-      await removeBackupFiles(extra.fileSystem);
+      await removeWorkingDirectory(extra.fileSystem, 'restore');
       const noteCount = summary.noteCount + summary.conflictCount;
       extra.device.playHaptic('success');
       dispatch(libraryApi.util.invalidateTags([...LIBRARY_TAGS]));
