@@ -44,6 +44,13 @@ test('the size is known before anything is copied', async () => {
   expect(keepLocalCopy).not.toHaveBeenCalled();
 });
 
+test('a file that iOS has already copied has no size to refuse it by', async () => {
+  (pick as jest.Mock).mockResolvedValueOnce([
+    { uri: 'file:///tmp/Inbox/backup', size: 3e9 },
+  ]);
+  expect(await pickFile()).toMatchObject({ byteCount: null });
+});
+
 test('the copy is moved from its decoded path', async () => {
   await saveSelectedFile();
   expect(moveFile).toHaveBeenCalledWith(

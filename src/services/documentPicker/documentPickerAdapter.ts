@@ -33,7 +33,9 @@ export function createDocumentPickerAdapter(): DocumentPicker {
       try {
         const [{ uri, size }] = await pick();
         return {
-          byteCount: size,
+          // iOS has already copied the file. Without a size, the caller takes
+          // over that copy with saveCopy, and removes it if it is too large.
+          byteCount: uri.startsWith('file:') ? null : size,
           saveCopy: destinationPath => copyDocument(uri, destinationPath),
         };
       } catch (error) {

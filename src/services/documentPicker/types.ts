@@ -1,5 +1,5 @@
 export interface PickedFile {
-  /** Null if the document provider does not report a size. */
+  /** Lets the caller refuse a file without copying it. If null, measure the copy. */
   byteCount: number | null;
   /** Call it at most once. The directory of `destinationPath` must exist. */
   saveCopy(destinationPath: string): Promise<void>;
