@@ -1,3 +1,4 @@
+import { BANNER_HEIGHT } from '../../dev/browser/frameSize';
 import { executeSqlOnFile } from '../../test/nodeSqlite';
 import {
   downloadBackup,
@@ -42,6 +43,23 @@ test('empty library and progress', async ({ page }) => {
   await captureScreen(page, 'backup-progress');
   await pressButton(page, 'Back');
   await captureScreen(page, 'backup-leave');
+});
+
+test('backup in landscape', async ({ page }) => {
+  const { width, height } = page.viewportSize()!;
+  await page.setViewportSize({
+    width: height - BANNER_HEIGHT,
+    height: width + BANNER_HEIGHT,
+  });
+  await openBackupScreen(
+    page,
+    'library=sample&database=slow&orientation=landscape',
+  );
+  await page.getByText('11 notes and 3 folders').waitFor();
+  await captureScreen(page, 'backup-landscape');
+  await pressButton(page, 'Back up now');
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'backup-landscape-progress');
 });
 
 for (const fault of ['damaged', 'newer']) {

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useIsPhoneLandscape } from '../../components/useIsPhoneLandscape';
 import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
 import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../theme';
@@ -22,6 +23,7 @@ export function BackupProgress({
 }: BackupProgressProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isLandscape = useIsPhoneLandscape();
   // The task holds the database, so other screens would wait for it.
   const leaveRequest = useLeaveConfirmation(!isCancelRequested);
   const title = t(`backup.progress.${task}`);
@@ -29,7 +31,10 @@ export function BackupProgress({
 
   return (
     <ScrollView
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[
+        styles.content,
+        isLandscape && styles.landscapeContent,
+      ]}
       alwaysBounceVertical={false}
     >
       <ProgressRing
@@ -37,23 +42,20 @@ export function BackupProgress({
         valueText={t('backup.progress.percent', { percent })}
         accessibilityLabel={title}
       />
-      <Text
-        role="heading"
-        variant="largeTitle"
-        align="center"
-        style={styles.title}
-      >
-        {title}
-      </Text>
-      <Text color="onSurfaceVariant" align="center">
-        {t('backup.progress.hint')}
-      </Text>
-      <Button
-        tone="text"
-        label={t('common.cancel')}
-        isBusy={isCancelRequested}
-        onPress={() => dispatch(backupTaskCancelRequested())}
-      />
+      <View style={styles.status}>
+        <Text role="heading" variant="largeTitle" align="center">
+          {title}
+        </Text>
+        <Text color="onSurfaceVariant" align="center">
+          {t('backup.progress.hint')}
+        </Text>
+        <Button
+          tone="text"
+          label={t('common.cancel')}
+          isBusy={isCancelRequested}
+          onPress={() => dispatch(backupTaskCancelRequested())}
+        />
+      </View>
       {leaveRequest && (
         <Dialog
           title={t('backup.leave.title')}
@@ -83,8 +85,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: spacing.xxl,
     padding: spacing.gutter,
   },
-  title: { marginTop: spacing.lg },
+  landscapeContent: { flexDirection: 'row' },
+  status: { flexShrink: 1, alignItems: 'center', gap: spacing.sm },
 });

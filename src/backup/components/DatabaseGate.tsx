@@ -7,7 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useCountNotesQuery } from '../../library/libraryApi';
-import { createStyleHook, size, spacing } from '../../theme';
+import { createStyleHook, size } from '../../theme';
 
 /**
  * Renders `children` while the database opens, and replaces them with an
@@ -32,8 +32,7 @@ export function DatabaseGate({ children }: { children: ReactNode }): ReactNode {
           tone={code === 'newerSchema' ? 'tertiary' : 'error'}
           title={t(`backup.databaseFault.${code}.title`)}
           message={t(`backup.databaseFault.${code}.message`)}
-        />
-        <View style={styles.footer}>
+        >
           <Button
             label={t('common.tryAgain')}
             isBusy={isFetching}
@@ -44,7 +43,7 @@ export function DatabaseGate({ children }: { children: ReactNode }): ReactNode {
             label={t('backup.databaseFault.continue')}
             onPress={() => setIsDismissed(true)}
           />
-        </View>
+        </EmptyState>
       </View>
     </SafeAreaView>
   );
@@ -57,9 +56,4 @@ const useStyles = createStyleHook(palette => ({
     backgroundColor: palette.background,
   },
   column: { flex: 1, width: '100%', maxWidth: size.maxContentWidth },
-  footer: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
-  },
 }));
