@@ -114,6 +114,20 @@ describe('getEntitlement', () => {
     );
   });
 
+  test('does not report a pending purchase as a subscription that ended', async () => {
+    const billing = setUpAdapter('android', [
+      { ...PLAY_PURCHASE, state: 'pending' },
+    ]);
+    expect(await billing.getEntitlement()).toEqual(NO_ENTITLEMENT);
+  });
+
+  test('does not grant Pro for a suspended subscription', async () => {
+    const billing = setUpAdapter('android', [
+      { ...PLAY_PURCHASE, state: 'suspended' },
+    ]);
+    expect((await billing.getEntitlement(ENTITLEMENT)).isPro).toBe(false);
+  });
+
   test('ignores a product that is not configured', async () => {
     const billing = setUpAdapter('ios', [{ ...TRANSACTION, productId: 'tip' }]);
     expect(await billing.getEntitlement()).toEqual(NO_ENTITLEMENT);
@@ -133,6 +147,19 @@ describe('purchase', () => {
     expect(await billing.purchase('pro.yearly')).toEqual(ENTITLEMENT);
     expect(native.purchaseProduct).not.toHaveBeenCalled();
   });
+
+  test.each([
+    ['pending', 'Pending'],
+    ['suspended', 'Suspended'],
+  ] as const)(
+    'does not sell a second plan while the first is %s',
+    async (state, expectedCode) => {
+      const billing = setUpAdapter('android', [{ ...PLAY_PURCHASE, state }]);
+      const result = billing.purchase('pro.yearly');
+      await expect(result).rejects.toMatchObject({ code: expectedCode });
+      expect(native.purchaseProduct).not.toHaveBeenCalled();
+    },
+  );
 
   test.each([
     ['Cancelled', 'Cancelled'],

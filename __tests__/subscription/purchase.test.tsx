@@ -5,7 +5,13 @@ import {
   renderPaywall,
   subscribeOnPaywall,
 } from '../../test/paywallSteps';
-import { advanceTime, pressButton, pressByRole } from '../../test/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressByRole,
+  pressTab,
+  renderApp,
+} from '../../test/renderApp';
 
 test('a purchase returns to the calling screen with the selected plan', async () => {
   await renderPaywall();
@@ -61,6 +67,7 @@ test.each([
   ['Failed', /^The purchase did not go through/],
   ['Unavailable', /^The store could not be reached/],
   ['Pending', /^Your purchase is waiting for approval/],
+  ['Suspended', /^Your plan is paused/],
 ] as const)(
   'a purchase that ends with %s leaves the Paywall open with a message',
   async (purchaseErrorCode, expectedMessage) => {
@@ -91,6 +98,16 @@ test('the approval of a pending purchase closes the Paywall', async () => {
   await act(async () => billing.approvePendingPurchase());
   await advanceTime();
   expect(screen.getByText('Yearly plan · Active')).toBeOnTheScreen();
+});
+
+test('the message about a suspended plan opens its store page', async () => {
+  const { billing } = await renderApp({ entitlement: 'expired' });
+  billing.purchaseErrorCode = 'Suspended';
+  await pressTab('Settings');
+  await pressButton('Renew');
+  await subscribeOnPaywall();
+  await pressButton('Manage');
+  expect(billing.managedProductIds).toEqual(['pro.yearly']);
 });
 
 test('Restore returns to the calling screen when it finds a subscription', async () => {

@@ -12,6 +12,7 @@ const PURCHASE_ERROR_CODES = new Map<string | null, BillingErrorCode>([
   ['cancelled', 'Cancelled'],
   ['failed', 'Failed'],
   ['pending', 'Pending'],
+  ['suspended', 'Suspended'],
 ]);
 
 function waitForever(): Promise<never> {

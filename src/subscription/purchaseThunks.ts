@@ -23,6 +23,7 @@ import {
 /** How a purchase or restore ended without granting Pro. */
 export type BillingOutcome =
   | 'pending'
+  | 'suspended'
   | 'cancelled'
   | 'purchaseFailed'
   | 'restoreFailed'
@@ -36,6 +37,7 @@ const OUTCOMES: Record<
   purchase: {
     Inactive: 'purchaseFailed',
     Pending: 'pending',
+    Suspended: 'suspended',
     Cancelled: 'cancelled',
     Failed: 'purchaseFailed',
     Unavailable: 'unavailable',
@@ -43,6 +45,7 @@ const OUTCOMES: Record<
   restore: {
     Inactive: 'nothingToRestore',
     Pending: 'pending',
+    Suspended: 'suspended',
     Cancelled: null,
     Failed: 'restoreFailed',
     Unavailable: 'unavailable',

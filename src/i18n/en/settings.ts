@@ -6,7 +6,6 @@ export const settings = {
     verifying: 'Checking your plan…',
     unverified: 'Go online to confirm',
     lapsed: 'Subscription ended',
-    manage: 'Manage',
   },
   manageSubscription: 'Manage subscription',
   restorePurchases: 'Restore purchases',

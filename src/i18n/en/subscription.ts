@@ -40,6 +40,7 @@ export const subscription = {
   },
   bestValue: 'Best value',
   restore: 'Restore',
+  manage: 'Manage',
   retry: 'Retry',
   loadingPrices: 'Loading prices…',
   purchasing: 'Waiting for the store…',
@@ -60,6 +61,8 @@ export const subscription = {
   outcomes: {
     pending:
       'Your purchase is waiting for approval. Pro unlocks as soon as the store confirms it.',
+    suspended:
+      'Your plan is paused or its payment failed. Resume it in Google Play.',
     cancelled: 'Purchase cancelled. You were not charged.',
     purchaseFailed:
       'The purchase did not go through. Check your payment method and try again.',

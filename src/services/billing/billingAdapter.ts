@@ -37,6 +37,7 @@ function deriveEntitlement(
   const entitlements = BILLING_PERIODS.flatMap(period =>
     subscriptions
       .filter(({ productId }) => productId === productIds[period])
+      .filter(({ state }) => state !== 'pending')
       .map(({ productId, state, purchasedAtMs, expiresAtMs }) => {
         const isPro = state === 'active';
         const expiryMs =
@@ -114,9 +115,15 @@ export function createBillingAdapter(
     },
     async purchase(productId) {
       // Google Play would bill a second product in parallel with the first.
-      const current = deriveEntitlement(await getSubscriptions(), productIds);
-      if (current.isPro) {
+      const subscriptions = await getSubscriptions();
+      if (deriveEntitlement(subscriptions, productIds).isPro) {
         return getEntitlement();
+      }
+      if (subscriptions.some(({ state }) => state === 'pending')) {
+        throw new BillingError('Pending');
+      }
+      if (subscriptions.some(({ state }) => state === 'suspended')) {
+        throw new BillingError('Suspended');
       }
       return deriveEntitlement(
         await InAppBilling.purchaseProduct(productId).catch(throwBillingError),

@@ -25,9 +25,12 @@ export const NO_ENTITLEMENT: StoreEntitlement = {
   expiresAt: null,
 };
 
-/** `Pending` means that the purchase awaits approval or payment; a change event follows. */
+/**
+ * `Pending`: a purchase awaits approval or payment, and a change event follows.
+ * `Suspended`: a subscription exists, and only the store's page can resume it.
+ */
 export type BillingErrorCode =
-  'Unavailable' | 'Cancelled' | 'Pending' | 'Failed';
+  'Unavailable' | 'Cancelled' | 'Pending' | 'Suspended' | 'Failed';
 
 export class BillingError extends Error {
   constructor(readonly code: BillingErrorCode) {

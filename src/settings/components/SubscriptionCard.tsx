@@ -49,7 +49,7 @@ export function SubscriptionCard(): ReactNode {
 
   const buttonProps = isPro
     ? {
-        label: t('settings.plan.manage'),
+        label: t('subscription.manage'),
         accessibilityLabel: t('settings.manageSubscription'),
         onPress: () => dispatch(manageSubscription()),
       }

@@ -6,11 +6,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconSource } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
+import { useAppDispatch } from '../../store/hooks';
 import type { Tone } from '../../theme';
-import type { BillingOutcome } from '../purchaseThunks';
+import { manageSubscription, type BillingOutcome } from '../purchaseThunks';
 
 const APPEARANCES: Record<BillingOutcome, { icon: IconSource; tone: Tone }> = {
   pending: { icon: Clock, tone: 'tertiary' },
+  suspended: { icon: Info, tone: 'tertiary' },
   cancelled: { icon: Info, tone: 'neutral' },
   nothingToRestore: { icon: Info, tone: 'tertiary' },
   purchaseFailed: { icon: CircleAlert, tone: 'error' },
@@ -24,9 +26,15 @@ export function OutcomeNotice({
   outcome: BillingOutcome;
 }): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const manageButton = {
+    label: t('subscription.manage'),
+    onPress: () => dispatch(manageSubscription()),
+  };
   return (
     <Notice
       message={t(`subscription.outcomes.${outcome}`)}
+      button={outcome === 'suspended' ? manageButton : undefined}
       {...APPEARANCES[outcome]}
     />
   );
