@@ -7,11 +7,7 @@ import { trackEvent } from './trackEvent';
 export function addSettingsListeners(startListening: StartListening): void {
   startListening({
     actionCreator: appLaunched,
-    effect(_action, { dispatch, getState, extra }) {
-      // A damaged record may have held an opt-out, which the default would reverse.
-      if (extra.settingsRecords.listUnreadableKeys().includes('settings')) {
-        dispatch(settingsChanged({ analyticsEnabled: false }));
-      }
+    effect(_action, { dispatch, getState }) {
       dispatch(trackEvent('app_opened', { isPro: selectIsPro(getState()) }));
     },
   });
