@@ -99,18 +99,41 @@ describe('with a cache past its grace period', () => {
     await waitForStore();
     expect(await screen.findByText(/^Free recordings stop/)).toBeOnTheScreen();
   });
+});
 
-  test('Check restores a renewed plan once the store is reachable', async () => {
+describe('with a renewal that the store could not confirm', () => {
+  async function renderWithUnreachableStore() {
     const services = createServicesWithExpiredCache(10 * DAY_MS);
     services.billing.setEntitlement('active');
     services.billing.isUnavailable = true;
     await seedLibrary(services, { notes: [createNote()] });
-    await renderApp({ services });
+    return renderApp({ services });
+  }
+
+  test('Check restores the plan once the store is reachable', async () => {
+    const { billing } = await renderWithUnreachableStore();
     expect(screen.getByText(/^Go online to confirm/)).toBeOnTheScreen();
 
-    services.billing.isUnavailable = false;
+    billing.isUnavailable = false;
     await pressButton('Check');
     expect(queryPaywall()).toBeNull();
     expect(screen.queryByText(/^Go online to confirm/)).toBeNull();
+  });
+
+  test('the Paywall says why the action is locked', async () => {
+    await renderWithUnreachableStore();
+    await requestCamera();
+    expect(
+      screen.getByText('Go online to confirm your plan.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('Retry performs the action once the store is reachable', async () => {
+    const { billing, scanner } = await renderWithUnreachableStore();
+    await requestCamera();
+    billing.isUnavailable = false;
+    await pressButton('Retry');
+    await advanceTime();
+    expect(scanner.launchCount).toBe(1);
   });
 });

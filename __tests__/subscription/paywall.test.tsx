@@ -57,6 +57,14 @@ test('Retry loads the prices once the store is available', async () => {
   expect(screen.getAllByRole('radio')).toHaveLength(3);
 });
 
+test('Retry removes the message of a restore that failed offline', async () => {
+  const { billing } = await renderPaywall({ isUnavailable: true });
+  await pressButton('Restore');
+  billing.isUnavailable = false;
+  await pressButton('Retry');
+  expect(screen.queryByText(/could not be reached/)).toBeNull();
+});
+
 test('a store that never answers is reported as unavailable', async () => {
   await renderPaywall({ getProducts: () => new Promise(() => {}) });
   await advanceTime(PRODUCTS_TIMEOUT_MS);

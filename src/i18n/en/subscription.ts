@@ -13,6 +13,7 @@ export const subscription = {
     editFolders: 'Give every class its own folder.',
     openLibrary: 'Keep all your notes in one library.',
     upgrade: 'Every lecture and page, without limits.',
+    unverified: 'Go online to confirm your plan.',
   },
   benefits: {
     record: 'Record whole lectures, no time limit',

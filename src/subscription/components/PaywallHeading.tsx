@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
+import { useAppSelector } from '../../store/hooks';
 import { BAR_MAX_FONT_SCALE, spacing } from '../../theme';
 import type { GatedAction } from '../access';
+import { selectSubscriptionStatus } from '../entitlementSlice';
 
 interface PaywallHeadingProps {
   action: GatedAction;
@@ -16,6 +18,8 @@ export function PaywallHeading({
   hasLogo,
 }: PaywallHeadingProps): ReactNode {
   const { t } = useTranslation();
+  const status = useAppSelector(selectSubscriptionStatus);
+  const reason = status === 'unverified' ? status : action;
   return (
     <View style={styles.heading}>
       {hasLogo && <Logo size={64} />}
@@ -29,7 +33,7 @@ export function PaywallHeading({
           {t('subscription.productName')}
         </Text>
         <Text color="onSurfaceVariant" align="center">
-          {t(`subscription.reasons.${action}`)}
+          {t(`subscription.reasons.${reason}`)}
         </Text>
       </View>
     </View>

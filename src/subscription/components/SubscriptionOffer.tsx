@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
 import type { GatedAction } from '../access';
+import { entitlementRefreshRequested } from '../entitlementSlice';
 import { selectBillingOperation } from '../paywallSlice';
 import { useGetPlansQuery } from '../plansApi';
 import {
@@ -52,6 +53,13 @@ export function SubscriptionOffer({
     void dispatch(thunk).then(setOutcome);
   }
 
+  function handleRetry(): void {
+    setOutcome(null);
+    // A store that could not list prices may also have failed to confirm a renewal.
+    dispatch(entitlementRefreshRequested());
+    void refetch();
+  }
+
   return (
     <Screen
       header={
@@ -74,7 +82,7 @@ export function SubscriptionOffer({
             isLoading={isFetching}
             isDisabled={isPurchaseDisabled}
             onSubscribe={plan => startOperation(purchaseProduct(plan))}
-            onRetry={() => void refetch()}
+            onRetry={handleRetry}
           />
           {!isCompact && <RenewalTerms />}
         </>
