@@ -44,8 +44,8 @@ export const settings = {
         body: 'The only feature that sends a note to a server. Its text and the two languages go to the translation server, and only after you confirm with Translate.',
       },
       sharing: {
-        title: 'Share, export and backup files',
-        body: 'They go only to the app or place that you choose in the share sheet.',
+        title: 'Copy, share, export and backup',
+        body: 'Text and files go only to the app or place that you choose. Copied text goes to the clipboard, which your phone may share with your other devices.',
       },
       purchases: {
         title: 'Purchases',
@@ -53,7 +53,7 @@ export const settings = {
       },
       analytics: {
         title: 'Anonymous usage',
-        body: 'Which features are used, numbers such as a recording’s length, whether you have Pro, the app version and iOS or Android.\n\nNever note text, titles, folder names or searches, and no identifier for you or this phone. Turning it off discards anything not sent yet.',
+        body: 'Which features are used, numbers such as a recording’s length, whether you have Pro, the app version and iOS or Android.\n\nNever note text, titles, folder names or searches, and no identifier for you or this phone. Like any website, the server can see your IP address. Turning sharing off discards anything not sent yet.',
       },
       iosBackup: {
         title: 'Your iPhone backup',
