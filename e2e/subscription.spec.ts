@@ -13,10 +13,18 @@ test('a purchase survives a reload of the preview', async ({ page }) => {
   await expect(page.getByText('Monthly plan · Active')).toBeVisible();
 });
 
-test('every plan is visible without scrolling', async ({ page }) => {
-  await openPreview(page, '/settings');
-  await pressButton(page, 'Get Pro');
-  await expect(page.getByRole('radio', { name: /^Weekly/ })).toBeInViewport({
-    ratio: 1,
+for (const [orientation, viewportSize] of [
+  ['portrait', { width: 390, height: 876 }],
+  ['landscape', { width: 844, height: 422 }],
+] as const) {
+  test(`every plan is visible without scrolling in ${orientation}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewportSize);
+    await openPreview(page, `/settings?orientation=${orientation}`);
+    await pressButton(page, 'Get Pro');
+    await expect(page.getByRole('radio', { name: /^Weekly/ })).toBeInViewport({
+      ratio: 1,
+    });
   });
-});
+}

@@ -21,6 +21,7 @@ for (const [name, options, expectedText] of [
 for (const [name, purchase, expectedText] of [
   ['paywall-purchasing', 'unresponsive', 'Waiting for the store'],
   ['paywall-pending', 'pending', 'waiting for approval'],
+  ['paywall-suspended', 'suspended', 'Your plan is paused'],
   ['paywall-cancelled', 'cancelled', 'Purchase cancelled'],
   ['paywall-failed', 'failed', 'did not go through'],
 ] as const) {
@@ -37,6 +38,30 @@ test('paywall-nothing-to-restore', async ({ page }) => {
   await pressButton(page, 'Restore');
   await page.getByText('Nothing to restore').waitFor();
   await captureScreen(page, 'paywall-nothing-to-restore');
+});
+
+test('paywall-unverified', async ({ page }) => {
+  await openPreview(page, '/settings?entitlement=stale&store=unavailable');
+  await pressButton(page, 'Check');
+  await page.getByText('The store is unavailable').waitFor();
+  await captureScreen(page, 'paywall-unverified');
+});
+
+test('settings and paywall in landscape', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 422 });
+  await openPreview(page, '/settings?purchase=failed&orientation=landscape');
+  await captureScreen(page, 'settings-landscape');
+  await pressButton(page, 'Get Pro');
+  await page.getByText('Best value').waitFor();
+  await captureScreen(page, 'paywall-landscape');
+  await pressButton(page, /^Subscribe for /);
+  await captureScreen(page, 'paywall-landscape-failed');
+});
+
+test('unavailable store in landscape', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 422 });
+  await openPaywall(page, 'store=unavailable&orientation=landscape');
+  await captureScreen(page, 'paywall-landscape-unavailable');
 });
 
 test('lapsed-notice', async ({ page }) => {

@@ -15,11 +15,14 @@ export const PLAN_OPTION_HEIGHT = 64;
 interface PlanOptionProps extends TouchableProps {
   plan: Plan;
   isSelected: boolean;
+  /** Shares the width with the other plans, so the price is below the name. */
+  isInRow: boolean;
 }
 
 export function PlanOption({
   plan,
   isSelected,
+  isInRow,
   ...props
 }: PlanOptionProps): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +38,11 @@ export function PlanOption({
       accessibilityLabel={
         plan.isBestValue ? `${label}, ${bestValueLabel}` : label
       }
-      style={[styles.option, isSelected && styles.selected]}
+      style={[
+        styles.option,
+        isInRow && styles.rowOption,
+        isSelected && styles.selected,
+      ]}
       {...props}
     >
       <Icon
@@ -48,7 +55,7 @@ export function PlanOption({
           <Text variant="title">{name}</Text>
           {plan.isBestValue && <Badge label={bestValueLabel} tone="tertiary" />}
         </View>
-        <View style={styles.price}>
+        <View style={isInRow ? styles.rowPrice : styles.price}>
           <Text variant="title" align="right">
             {plan.localizedPrice}
           </Text>
@@ -74,6 +81,7 @@ const useStyles = createStyleHook(palette => ({
     borderRadius: radius.card,
     backgroundColor: palette.surface,
   },
+  rowOption: { flex: 1 },
   selected: { borderColor: palette.primary },
   // With large text, the price wraps below the name.
   labels: {
@@ -91,4 +99,11 @@ const useStyles = createStyleHook(palette => ({
     columnGap: spacing.sm,
   },
   price: { flexGrow: 1, maxWidth: '100%' },
+  rowPrice: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
+  },
 }));
