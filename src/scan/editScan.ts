@@ -35,7 +35,7 @@ export function deletePage(
 export function suspendScan(scanId: string): AppThunk {
   return dispatch => {
     dispatch(extractionCancelled({ scanId }));
-    // Android's document scanner never settles after an unexpected result code.
+    // Android's document scanner never settles if the activity was recreated.
     dispatch(captureEnded({ scanId }));
   };
 }
