@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { useIsPhoneLandscape } from '../../components/useIsPhoneLandscape';
 import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { finishScan } from '../extractText';
 import { countPages, type Scan } from '../scan';
 import { extractionCancelled, type Extraction } from '../scanSlice';
-import { useIsPhoneLandscape } from './useIsPhoneLandscape';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 

@@ -6,10 +6,10 @@ import { Caption } from '../../components/Caption';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useIsPhoneLandscape } from '../../components/useIsPhoneLandscape';
 import { spacing } from '../../theme';
 import type { ScanPage } from '../scan';
 import { PageThumbnail } from './PageThumbnail';
-import { useIsPhoneLandscape } from './useIsPhoneLandscape';
 
 const THUMBNAIL_COUNT = 3;
 

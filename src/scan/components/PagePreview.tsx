@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useIsPhoneLandscape } from '../../components/useIsPhoneLandscape';
 import { fixedColors, spacing } from '../../theme';
 import { PAGE_RADIUS } from './PageThumbnail';
-import { useIsPhoneLandscape } from './useIsPhoneLandscape';
 
 const FRAME_PADDING = spacing.xl;
 const LANDSCAPE_IMAGE_WIDTH = 360;

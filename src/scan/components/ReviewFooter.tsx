@@ -5,6 +5,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
+import { useIsPhoneLandscape } from '../../components/useIsPhoneLandscape';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
 import { BAR_MAX_FONT_SCALE, spacing } from '../../theme';
@@ -13,7 +14,6 @@ import type { CaptureMethod, Scan } from '../scan';
 import { pageMoved, pageSelected } from '../scanSlice';
 import { CaptureMethodList } from './CaptureMethodList';
 import { PageStrip } from './PageStrip';
-import { useIsPhoneLandscape } from './useIsPhoneLandscape';
 
 interface ReviewFooterProps {
   scan: Scan;

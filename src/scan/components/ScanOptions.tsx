@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Caption } from '../../components/Caption';
+import { useIsPhoneLandscape } from '../../components/useIsPhoneLandscape';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsPro } from '../../subscription/entitlementSlice';
 import { selectRemainingScanCount } from '../../subscription/quotaSlice';
@@ -11,7 +12,6 @@ import { createStyleHook, radius, spacing } from '../../theme';
 import type { CaptureMethod } from '../scan';
 import { CaptureMethodList } from './CaptureMethodList';
 import { PageIllustration } from './PageIllustration';
-import { useIsPhoneLandscape } from './useIsPhoneLandscape';
 
 interface ScanOptionsProps {
   onCapture: (method: CaptureMethod) => void;
