@@ -1,4 +1,5 @@
 const { format } = require('node:util');
+const { ScrollView } = require('react-native');
 
 require('react-native-gesture-handler/jestSetup');
 require('@shopify/flash-list/jestSetup');
@@ -19,6 +20,11 @@ jest.mock('@gorhom/bottom-sheet', () => {
     }
   }
   return { ...mock, __esModule: true, default: ClosableSheet };
+});
+
+// Reanimated needs a native view tag to follow a ScrollView's offset.
+beforeEach(() => {
+  jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
 });
 
 // A test fails if it prints a warning or an error.

@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
 import { pressButton, renderApp } from './renderApp';
 import type { TestServices } from './testServices';
 
 type CaptureOption = 'Scan document' | 'Take a photo' | 'Import photos';
-
-// The thumbnail strip scrolls during a drag, which needs a native view tag.
-beforeEach(() => {
-  jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
-});
 
 /** Launches the app and opens Scan from Home. */
 export async function renderScan(
