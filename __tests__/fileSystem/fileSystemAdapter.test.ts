@@ -32,13 +32,13 @@ test('a new directory is excluded from backups', async () => {
 });
 
 test.each([
-  [true, ['page.jpeg']],
+  [true, ['page.jpg']],
   [false, []],
 ])(
   'listing a directory whose existence is %s gives %j',
   async (isPresent, expectedNames) => {
     jest.mocked(exists).mockResolvedValue(isPresent);
-    jest.mocked(readdir).mockResolvedValue(['page.jpeg']);
+    jest.mocked(readdir).mockResolvedValue(['page.jpg']);
     expect(await fileSystem.listDirectory('/app/scans')).toEqual(expectedNames);
   },
 );
@@ -61,7 +61,7 @@ test('text is written as UTF-8', async () => {
 });
 
 test('a file URI encodes reserved characters', () => {
-  expect(fileSystem.getFileUri('/My App/#1 100%.jpeg')).toBe(
-    'file:///My%20App/%231%20100%25.jpeg',
+  expect(fileSystem.getFileUri('/My App/#1 100%.jpg')).toBe(
+    'file:///My%20App/%231%20100%25.jpg',
   );
 });

@@ -67,7 +67,7 @@ test('an original that the picker returns is neither moved nor deleted', async (
 });
 
 test.each([
-  '/documents/scans/removed-scan/page.jpeg',
+  '/documents/scans/removed-scan/page.jpg',
   '/documents/DOCUMENT_SCAN_0_20270108_101500.jpg',
   '/cache/mlkit_docscan_ui_client/4815162342.jpg',
   '/cache/rn_image_picker_lib_temp_1b9d6bcd.heic',
@@ -97,7 +97,7 @@ test.each(['scan/damaged', 'unreadable/scan/damaged/1'])(
   async key => {
     const services = createTestServices();
     services.draftStorage.setString(key, '{"version":');
-    await launchWithFile('/documents/scans/damaged/page.jpeg', services);
+    await launchWithFile('/documents/scans/damaged/page.jpg', services);
     expect(listFileContents(services)).toEqual(['Image']);
   },
 );

@@ -4,9 +4,6 @@ import type { CaptureMethod, ScanPage } from './scan';
 import { pageInserted, selectScan } from './scanSlice';
 
 const SCANS_DIRECTORY_NAME = 'scans';
-// On iOS, React Native decodes a local .jpg or .png at full size and any other
-// file at the size of its view. Decoders detect the format from the content.
-const IMAGE_EXTENSION = 'jpeg';
 
 /** Contains one directory per scan, named after the scan's id. */
 export function getScansDirectory(fileSystem: FileSystem): string {
@@ -47,7 +44,8 @@ export function appendPages(
         return;
       }
       const id = device.createUuid();
-      const imagePath = `${SCANS_DIRECTORY_NAME}/${scanId}/${id}.${IMAGE_EXTENSION}`;
+      // Also for a PNG or HEIC image: decoders detect the format from the content.
+      const imagePath = `${SCANS_DIRECTORY_NAME}/${scanId}/${id}.jpg`;
       const page: ScanPage = {
         id,
         imagePath,
