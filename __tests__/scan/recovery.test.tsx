@@ -81,6 +81,21 @@ test('a photo taken while the process was killed is appended', async () => {
   expect(getBodyInput()).toHaveDisplayValue('Handout\n\nWhiteboard');
 });
 
+test('a kill directly after an image has moved keeps its page', async () => {
+  const services = await renderScan();
+  const { moveFile } = services.fileSystem;
+  services.fileSystem.moveFile = async (sourcePath, destinationPath) => {
+    await moveFile(sourcePath, destinationPath);
+    await new Promise(resolve => setTimeout(resolve, DELAY_MS));
+  };
+  await capturePages(services, ['First', 'Second'], 'Scan document');
+
+  await relaunchApp(services);
+  await finishScanFromHome();
+
+  expect(getBodyInput()).toHaveDisplayValue('First\n\nSecond');
+});
+
 test('a kill before the camera wrote its file leaves nothing', async () => {
   const services = await renderScan();
   services.scanner.delayMs = DELAY_MS;

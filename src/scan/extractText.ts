@@ -11,6 +11,7 @@ import { getImageUri } from './pageImages';
 import {
   countPages,
   createCaptureFromScan,
+  FAILED_PAGE_RESULT,
   MAX_FREE_PAGE_COUNT,
   type PageResult,
   type Scan,
@@ -21,7 +22,7 @@ import {
   extractionStarted,
   extractionSuspended,
   isScanFinished,
-  pageRecognized,
+  pageProcessed,
   selectScan,
   selectScanEntry,
 } from './scanSlice';
@@ -37,7 +38,7 @@ async function recognizePage(
     ).trim();
     return { status: text === '' ? 'empty' : 'done', text };
   } catch {
-    return { status: 'failed', text: '' };
+    return FAILED_PAGE_RESULT;
   }
 }
 
@@ -88,7 +89,8 @@ function recognizePendingPages(
       if (!getRunningScan()) {
         return;
       }
-      dispatch(pageRecognized({ scanId, pageId: page.id, result }));
+      dispatch(pageProcessed({ scanId, pageId: page.id, result }));
+      // Counted after `isCounted` is stored, so that a kill cannot count a scan twice.
       if (
         !scan.isCounted &&
         result.status !== 'failed' &&

@@ -1,7 +1,7 @@
 import type { FileSystem } from '../services/fileSystem/types';
 import type { AppThunk } from '../store/types';
-import type { CaptureMethod, ScanPage } from './scan';
-import { pageInserted, selectScan } from './scanSlice';
+import { FAILED_PAGE_RESULT, type CaptureMethod, type ScanPage } from './scan';
+import { pageInserted, pageProcessed, selectScan } from './scanSlice';
 
 const SCANS_DIRECTORY_NAME = 'scans';
 
@@ -27,7 +27,7 @@ export function getFileName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }
 
-/** Stores each image and appends its page. An image that cannot be stored gives a `failed` page. */
+/** Appends a page for each image. An image that cannot be stored gives a `failed` page. */
 export function appendPages(
   scanId: string,
   method: CaptureMethod,
@@ -53,7 +53,9 @@ export function appendPages(
         status: 'pending',
         text: '',
       };
-      // Any other file may be the user's original.
+      // Stored first: after a kill, the launch removes an image that has no page.
+      dispatch(pageInserted({ scanId, page }));
+      // A file that is not temporary may be the user's original.
       const storeImage = temporaryNames.includes(getFileName(sourcePath))
         ? fileSystem.moveFile
         : fileSystem.copyFile;
@@ -63,9 +65,10 @@ export function appendPages(
           `${fileSystem.documentDirectory}/${imagePath}`,
         );
       } catch {
-        page.status = 'failed';
+        dispatch(
+          pageProcessed({ scanId, pageId: id, result: FAILED_PAGE_RESULT }),
+        );
       }
-      dispatch(pageInserted({ scanId, page }));
     }
   };
 }

@@ -38,6 +38,8 @@ export type ScanPage = v.InferOutput<typeof pageSchema>;
 export type PageResult = Pick<ScanPage, 'status' | 'text'>;
 export type Scan = v.InferOutput<typeof scanSchema>;
 
+export const FAILED_PAGE_RESULT: PageResult = { status: 'failed', text: '' };
+
 export function createScan(id: string, draftId: string | null): Scan {
   return {
     id,

@@ -19,7 +19,7 @@ import {
   isScanFinished,
   pageInserted,
   pageMoved,
-  pageRecognized,
+  pageProcessed,
   pageRemoved,
   scanAdded,
   scanRemoved,
@@ -36,7 +36,7 @@ const isScanChange = isAnyOf(
   pageMoved,
   pageRemoved,
   extractionStarted,
-  pageRecognized,
+  pageProcessed,
   draftAssigned,
 );
 

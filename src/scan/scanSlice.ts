@@ -111,7 +111,7 @@ export const scanSlice = createSlice({
         entry.extraction = { id, status: 'running' };
       },
     ),
-    pageRecognized: createEntryReducer<{ pageId: string; result: PageResult }>(
+    pageProcessed: createEntryReducer<{ pageId: string; result: PageResult }>(
       ({ scan }, { pageId, result }) => {
         scan.pages = scan.pages.map(page =>
           page.id === pageId ? { ...page, ...result } : page,
@@ -155,7 +155,7 @@ export const {
   pageMoved,
   pageRemoved,
   extractionStarted,
-  pageRecognized,
+  pageProcessed,
   extractionSuspended,
   extractionCancelled,
   draftAssigned,
