@@ -93,6 +93,15 @@ test('Retry recognizes only the failed page', async () => {
   expect(readDrafts(services)[0]?.body).toBe('A\n\nB\n\nC');
 });
 
+test('the second tap of a double tap on Retry does not cancel', async () => {
+  const services = await extractWithFailingPage();
+  services.ocr.delayMs = PAGE_DURATION_MS;
+  await advanceTime(PAGE_DURATION_MS);
+  await pressButton('Retry');
+  await pressButton('Cancel');
+  expect(queryHeading('Reading page 2')).toBeOnTheScreen();
+});
+
 test('Continue marks the failed page', async () => {
   const services = await extractWithFailingPage();
   await pressButton('Continue');

@@ -60,6 +60,13 @@ test('Undo restores a deleted page at its index', async () => {
   expect(readDrafts(services)[0]?.body).toBe('A\n\nB\n\nC');
 });
 
+test('a double tap on Delete removes one page', async () => {
+  await renderThreePages();
+  await pressButton('Delete page 1');
+  await pressButton('Delete page 1');
+  expect(queryHeading('2 pages')).toBeOnTheScreen();
+});
+
 test('deleting the only page returns to the options', async () => {
   const services = await renderScan();
   await capturePages(services, ['A']);

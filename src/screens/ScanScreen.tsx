@@ -47,6 +47,7 @@ export function ScanScreen(props: StackScreenProps<'Scan'>): ReactNode {
 
   const footer = extraction ? (
     <ExtractionFooter
+      key={extraction.status}
       scan={scan}
       status={extraction.status}
       onRetry={() => startExtraction(language)}

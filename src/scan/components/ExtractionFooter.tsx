@@ -5,11 +5,10 @@ import { Button } from '../../components/Button';
 import { useIsPhoneLandscape } from '../../components/useIsPhoneLandscape';
 import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../theme';
+import { isDoubleTap } from '../../utils/doubleTap';
 import { finishScan } from '../extractText';
 import { countPages, type Scan } from '../scan';
 import { extractionCancelled, type Extraction } from '../scanSlice';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface ExtractionFooterProps {
   scan: Scan;
@@ -18,6 +17,7 @@ interface ExtractionFooterProps {
   onChangeLanguage: () => void;
 }
 
+/** Needs a new `key` for each `status`. */
 export function ExtractionFooter({
   scan,
   status,
@@ -33,9 +33,9 @@ export function ExtractionFooter({
     dispatch(extractionCancelled({ scanId: scan.id }));
   }
 
-  // Cancel replaces "Extract text", so it receives the second tap of a double tap.
+  // Cancel replaces "Extract text" or Retry, so it receives the second tap of a double tap.
   function cancelExtraction(): void {
-    if (performance.now() - mountTimeMs > DOUBLE_TAP_INTERVAL_MS) {
+    if (!isDoubleTap(mountTimeMs)) {
       returnToReview();
     }
   }

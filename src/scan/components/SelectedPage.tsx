@@ -1,14 +1,15 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
 import { createStyleHook, fixedColors, radius, spacing } from '../../theme';
+import { isDoubleTap } from '../../utils/doubleTap';
 import { deletePage } from '../editScan';
 import { getImageUri } from '../pageImages';
-import type { Scan } from '../scan';
+import type { Scan, ScanPage } from '../scan';
 import { PagePreview } from './PagePreview';
 
 interface SelectedPageProps {
@@ -21,8 +22,18 @@ export function SelectedPage({ scan, index }: SelectedPageProps): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { fileSystem } = useServices();
+  const deletionTimeRef = useRef(-Infinity);
   const page = scan.pages[index];
   const pageNumber = index + 1;
+
+  // A double tap would also delete the next page, and Undo restores only one.
+  function deleteSelectedPage(selectedPage: ScanPage): void {
+    if (!isDoubleTap(deletionTimeRef.current)) {
+      deletionTimeRef.current = performance.now();
+      dispatch(deletePage(scan.id, selectedPage, index));
+    }
+  }
+
   return (
     page && (
       <View style={styles.card}>
@@ -35,7 +46,7 @@ export function SelectedPage({ scan, index }: SelectedPageProps): ReactNode {
           icon={Trash}
           color="error"
           label={t('scan.review.deletePage', { pageNumber })}
-          onPress={() => dispatch(deletePage(scan.id, page, index))}
+          onPress={() => deleteSelectedPage(page)}
           style={styles.deleteButton}
         />
       </View>
