@@ -110,12 +110,12 @@ test('Continue marks the failed page', async () => {
   );
 });
 
-test('Edit pages returns to the review with the failed page marked', async () => {
+test('Edit pages returns to the review with the failed page selected', async () => {
   await extractWithFailingPage();
   await pressButton('Edit pages');
   expect(
     screen.getByRole('button', { name: 'Page 2, could not be read' }),
-  ).toBeOnTheScreen();
+  ).toBeSelected();
 });
 
 test.each([

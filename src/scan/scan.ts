@@ -56,6 +56,11 @@ export function countPages(scan: Scan, status: ScanPage['status']): number {
   return scan.pages.filter(page => page.status === status).length;
 }
 
+/** Returns -1 if no page has `status`. */
+export function findPageIndex(scan: Scan, status: ScanPage['status']): number {
+  return scan.pages.findIndex(page => page.status === status);
+}
+
 function getPageText(page: ScanPage, index: number): string {
   switch (page.status) {
     case 'done':

@@ -5,7 +5,13 @@ import {
 } from '@reduxjs/toolkit';
 import type { DraftsState } from '../drafts/draftsSlice';
 import type { RootState } from '../store/types';
-import type { CaptureMethod, PageResult, Scan, ScanPage } from './scan';
+import {
+  findPageIndex,
+  type CaptureMethod,
+  type PageResult,
+  type Scan,
+  type ScanPage,
+} from './scan';
 
 export interface Extraction {
   /** Distinguishes this run from a cancelled one whose page is still being recognized. */
@@ -119,9 +125,11 @@ export const scanSlice = createSlice({
         scan.isCounted ||= result.status !== 'failed';
       },
     ),
-    extractionSuspended: createEntryReducer(({ extraction }) => {
-      if (extraction) {
-        extraction.status = 'incomplete';
+    extractionSuspended: createEntryReducer(entry => {
+      const failedIndex = findPageIndex(entry.scan, 'failed');
+      entry.selectedPageIndex = Math.max(0, failedIndex);
+      if (entry.extraction) {
+        entry.extraction.status = 'incomplete';
       }
     }),
     extractionCancelled: createEntryReducer(entry => {

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { getBaseLanguageName } from '../../i18n/languageNames';
-import { countPages, type Scan } from '../scan';
+import { countPages, findPageIndex, type Scan } from '../scan';
 
 /** Explains that pages failed or, if none did, that no page has text. */
 export function IncompleteExtraction({ scan }: { scan: Scan }): ReactNode {
   const { t } = useTranslation();
   const failedCount = countPages(scan, 'failed');
-  const pageNumber = scan.pages.findIndex(page => page.status === 'failed') + 1;
+  const pageNumber = findPageIndex(scan, 'failed') + 1;
   const title =
     failedCount > 0
       ? t('scan.incomplete.failedTitle', { count: failedCount, pageNumber })
