@@ -96,9 +96,10 @@ export const scanSlice = createSlice({
       entry.selectedPageIndex = index;
     }),
     pageMoved: createEntryReducer<{ fromIndex: number; toIndex: number }>(
-      ({ scan }, { fromIndex, toIndex }) => {
-        const movedPages = scan.pages.splice(fromIndex, 1);
-        scan.pages.splice(toIndex, 0, ...movedPages);
+      (entry, { fromIndex, toIndex }) => {
+        const movedPages = entry.scan.pages.splice(fromIndex, 1);
+        entry.scan.pages.splice(toIndex, 0, ...movedPages);
+        entry.selectedPageIndex = toIndex;
       },
     ),
     pageRemoved: createEntryReducer<{ pageId: string }>(

@@ -1,37 +1,36 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../../components/Touchable';
+import { useAppDispatch } from '../../store/hooks';
 import { radius } from '../../theme';
+import { deletePage } from '../editScan';
 import type { ScanPage } from '../scan';
+import { pageSelected } from '../scanSlice';
 import { PageThumbnail } from './PageThumbnail';
 
-export interface PageActions {
-  onSelect: (index: number) => void;
-  onMove: (fromIndex: number, toIndex: number) => void;
-  onDelete: (page: ScanPage, index: number) => void;
-}
-
-interface PageButtonProps extends PageActions {
+interface PageButtonProps {
+  scanId: string;
   page: ScanPage;
   index: number;
   isLast: boolean;
   isSelected: boolean;
   hasImage: boolean;
+  onMove: (fromIndex: number, toIndex: number) => void;
 }
 
 /** A thumbnail with the screen reader's equivalents of dragging. */
-export function PageButton({
+export const PageButton = memo(function PageButtonContent({
+  scanId,
   page,
   index,
   isLast,
   isSelected,
   hasImage,
-  onSelect,
   onMove,
-  onDelete,
 }: PageButtonProps): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const pageNumber = index + 1;
   const actions = [
     index > 0 && { name: 'moveEarlier', label: t('scan.review.moveEarlier') },
@@ -41,7 +40,7 @@ export function PageButton({
   const actionHandlers: Record<string, () => void> = {
     moveEarlier: () => onMove(index, index - 1),
     moveLater: () => onMove(index, index + 1),
-    delete: () => onDelete(page, index),
+    delete: () => dispatch(deletePage(scanId, page, index)),
   };
 
   return (
@@ -52,7 +51,7 @@ export function PageButton({
       onAccessibilityAction={event =>
         actionHandlers[event.nativeEvent.actionName]?.()
       }
-      onPress={() => onSelect(index)}
+      onPress={() => dispatch(pageSelected({ scanId, index }))}
       style={styles.button}
     >
       <PageThumbnail
@@ -63,6 +62,6 @@ export function PageButton({
       />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({ button: { borderRadius: radius.chip } });

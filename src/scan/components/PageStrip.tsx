@@ -1,14 +1,21 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type ScrollView } from 'react-native';
+import {
+  AccessibilityInfo,
+  useWindowDimensions,
+  View,
+  type ScrollView,
+} from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { IconButton } from '../../components/IconButton';
 import { useServices } from '../../services/ServicesContext';
+import { useAppDispatch } from '../../store/hooks';
 import { createStyleHook, motion, size, spacing } from '../../theme';
-import type { ScanPage } from '../scan';
-import { PageButton, type PageActions } from './PageButton';
+import type { Scan } from '../scan';
+import { pageMoved } from '../scanSlice';
+import { PageButton } from './PageButton';
 import { PAGE_RADIUS, THUMBNAIL_SIZE } from './PageThumbnail';
 
 const COLUMN_GAP = 2;
@@ -16,24 +23,37 @@ const COLUMN_WIDTH = THUMBNAIL_SIZE.width + COLUMN_GAP;
 /** The number of thumbnails beyond each edge of the window that keep their image. */
 const OVERSCAN_COUNT = 3;
 
-interface PageStripProps extends PageActions {
-  pages: ScanPage[];
+interface PageStripProps {
+  scan: Scan;
   selectedIndex: number;
   onAdd: () => void;
 }
 
 export function PageStrip({
-  pages,
+  scan: { id: scanId, pages },
   selectedIndex,
   onAdd,
-  ...actions
 }: PageStripProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const dispatch = useAppDispatch();
   const { device } = useServices();
   const scrollViewRef = useAnimatedRef<ScrollView>();
   const visibleCount = Math.ceil(useWindowDimensions().width / COLUMN_WIDTH);
   const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
+  const pageCount = pages.length;
+
+  // Stable, so that a selection or a scroll renders only the buttons that change.
+  const movePage = useCallback(
+    (fromIndex: number, toIndex: number) => {
+      dispatch(pageMoved({ scanId, fromIndex, toIndex }));
+      device.playHaptic('impact');
+      AccessibilityInfo.announceForAccessibility(
+        t('scan.review.pageMoved', { pageNumber: toIndex + 1, pageCount }),
+      );
+    },
+    [device, dispatch, pageCount, scanId, t],
+  );
 
   function scrollToSelectedPage(): void {
     const x = Math.max(0, selectedIndex - 1) * COLUMN_WIDTH;
@@ -69,20 +89,19 @@ export function PageStrip({
           dropAnimationDuration={motion.mediumMs}
           inactiveItemOpacity={1}
           onDragStart={() => device.playHaptic('impact')}
-          onDragEnd={({ fromIndex, toIndex }) =>
-            actions.onMove(fromIndex, toIndex)
-          }
+          onDragEnd={({ fromIndex, toIndex }) => movePage(fromIndex, toIndex)}
           renderItem={({ item, index }) => (
             <PageButton
+              scanId={scanId}
               page={item}
               index={index}
-              isLast={index === pages.length - 1}
+              isLast={index === pageCount - 1}
               isSelected={index === selectedIndex}
               hasImage={
                 index >= firstVisibleIndex - OVERSCAN_COUNT &&
                 index < firstVisibleIndex + visibleCount + OVERSCAN_COUNT
               }
-              {...actions}
+              onMove={movePage}
             />
           )}
         />
