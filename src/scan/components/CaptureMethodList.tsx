@@ -18,6 +18,8 @@ import { CAPTURE_METHODS, type CaptureMethod } from '../scan';
 
 const METHOD_ICONS = { document: ScanLine, photo: Camera, import: Images };
 const MIN_REGULAR_WINDOW_HEIGHT = 700;
+/** At font scale 1. In a narrower window, the labels need the icon's space. */
+const MIN_WINDOW_WIDTH_FOR_ICON = 260;
 
 interface CaptureMethodListProps {
   onSelect: (method: CaptureMethod) => void;
@@ -29,7 +31,9 @@ export function CaptureMethodList({
   const { t } = useTranslation();
   const styles = useStyles();
   const isPro = useAppSelector(selectIsPro);
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const { width, height, fontScale } = useWindowDimensions();
+  const isCompact = height < MIN_REGULAR_WINDOW_HEIGHT;
+  const hasIcon = width >= MIN_WINDOW_WIDTH_FOR_ICON * fontScale;
 
   return CAPTURE_METHODS.map(method => {
     const title = t(`scan.methods.${method}.title`);
@@ -44,11 +48,13 @@ export function CaptureMethodList({
         onPress={() => onSelect(method)}
         style={[styles.row, isCompact && styles.compactRow]}
       >
-        <IconTile
-          icon={METHOD_ICONS[method]}
-          tone={usesCamera ? 'secondary' : 'tertiary'}
-          variant={isCompact ? 'medium' : 'large'}
-        />
+        {hasIcon && (
+          <IconTile
+            icon={METHOD_ICONS[method]}
+            tone={usesCamera ? 'secondary' : 'tertiary'}
+            variant={isCompact ? 'medium' : 'large'}
+          />
+        )}
         <View style={styles.labels}>
           <Text variant="title">{title}</Text>
           <Text variant="secondary" color="onSurfaceVariant">

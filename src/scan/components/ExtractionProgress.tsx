@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     padding: spacing.gutter,
   },
   landscapeContent: { flexDirection: 'row', paddingVertical: 0 },
-  status: { gap: spacing.sm },
+  status: { flexShrink: 1, gap: spacing.sm },
   thumbnails: {
     flexDirection: 'row',
     justifyContent: 'center',

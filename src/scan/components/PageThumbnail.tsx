@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useServices } from '../../services/ServicesContext';
 import {
+  BAR_MAX_FONT_SCALE,
   createStyleHook,
   fixedColors,
   radius,
@@ -68,6 +69,7 @@ export function PageThumbnail({
           <Text
             variant="labelStrong"
             color={isSelected ? 'onPrimary' : 'onSurface'}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           >
             {pageNumber}
           </Text>
