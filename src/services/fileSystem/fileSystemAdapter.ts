@@ -11,6 +11,7 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { getFileUri } from '../../utils/fileUri';
 import type { FileSystem } from './types';
 
 export function createFileSystemAdapter(): FileSystem {
@@ -24,8 +25,7 @@ export function createFileSystemAdapter(): FileSystem {
     listDirectory: async path => ((await exists(path)) ? readdir(path) : []),
     getFileSize: async path => (await stat(path)).size,
     writeTextFile: (path, text) => writeFile(path, text, 'utf8'),
-    getFileUri: path =>
-      `file://${path.split('/').map(encodeURIComponent).join('/')}`,
+    getFileUri,
     copyFile,
     moveFile,
     async removePath(path) {
