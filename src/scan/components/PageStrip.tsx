@@ -58,6 +58,7 @@ export function PageStrip({
   function scrollToSelectedPage(): void {
     const x = Math.max(0, selectedIndex - 1) * COLUMN_WIDTH;
     scrollViewRef.current?.scrollTo({ x, animated: false });
+    scrollViewRef.current?.flashScrollIndicators();
   }
 
   return (
@@ -65,7 +66,7 @@ export function PageStrip({
       <Animated.ScrollView
         ref={scrollViewRef}
         horizontal
-        showsHorizontalScrollIndicator={false}
+        persistentScrollbar
         onContentSizeChange={scrollToSelectedPage}
         onScroll={({ nativeEvent }) =>
           setFirstVisibleIndex(
