@@ -58,6 +58,20 @@ test('an unavailable scanner offers the camera photo', async () => {
   expect(queryHeading('1 page')).toBeOnTheScreen();
 });
 
+test.each([
+  ['Take a photo', 'The camera didn’t open'],
+  ['Import photos', 'Photos couldn’t be imported'],
+])('a failure of "%s" offers an import', async (option, expectedHeading) => {
+  const services = await renderScan();
+  services.scanner.isAvailable = false;
+  await pressButton(option);
+  expect(queryHeading(expectedHeading)).toBeOnTheScreen();
+
+  services.scanner.isAvailable = true;
+  await capturePages(services, ['Handout'], 'Import photos');
+  expect(queryHeading('1 page')).toBeOnTheScreen();
+});
+
 test('a picker that ignores its limit adds ten pages and says so', async () => {
   const services = await renderScan();
   await capturePages(services, createPageTexts(12));

@@ -8,13 +8,15 @@ import { drawSamplePage, SAMPLE_PAGE_COUNT } from './samplePages';
 
 /**
  * Imports real files; the camera options return sample pages. The preview
- * option `scanner=unavailable` makes the document scanner fail.
+ * option `scanner=unavailable` makes the document scanner fail, and
+ * `capture=unavailable` also the camera and the picker.
  */
 export function createBrowserScanner(
   fileSystem: FakeFileSystem,
   permissions: Permissions,
 ): Scanner {
   const scanner = createFakeScanner(fileSystem, permissions);
+  scanner.isAvailable = getPreviewOption('capture') !== 'unavailable';
 
   async function setNextImages(images: Blob[]): Promise<void> {
     const buffers = await Promise.all(images.map(image => image.arrayBuffer()));

@@ -89,6 +89,22 @@ for (const [name, option] of [
   });
 }
 
+test('scan without a camera or a picker', async ({ page }) => {
+  await openPreview(page, '/scan?entitlement=active&capture=unavailable');
+  await pressButton(page, 'Take a photo');
+  await page.getByText('The camera didn’t open').waitFor();
+  await captureScreen(page, 'scan-camera-unavailable');
+  await importFiles(page, HANDOUT_PATH);
+  await page.getByText('Photos couldn’t be imported').waitFor();
+  await captureScreen(page, 'scan-import-failed');
+});
+
+test('scan without a language list', async ({ page }) => {
+  await openPreview(page, '/scan?ocr=noLanguages');
+  await pressButton(page, /^Language/);
+  await captureScreen(page, 'scan-language-error');
+});
+
 test('scan in landscape', async ({ page }) => {
   const { width, height } = page.viewportSize()!;
   await openPreview(
