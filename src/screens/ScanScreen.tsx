@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LanguageButton } from '../components/LanguageButton';
 import { Notice } from '../components/Notice';
-import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import type { StackScreenProps } from '../navigation/types';
 import { ExtractionFooter } from '../scan/components/ExtractionFooter';
@@ -12,6 +11,7 @@ import { LeaveScanDialog } from '../scan/components/LeaveScanDialog';
 import { ReviewFooter } from '../scan/components/ReviewFooter';
 import { ScanContent } from '../scan/components/ScanContent';
 import { ScanLanguageSheet } from '../scan/components/ScanLanguageSheet';
+import { ScanLayout } from '../scan/components/ScanLayout';
 import { extractText } from '../scan/extractText';
 import { usePageCapture } from '../scan/usePageCapture';
 import { useRouteScan } from '../scan/useRouteScan';
@@ -63,7 +63,7 @@ export function ScanScreen(props: StackScreenProps<'Scan'>): ReactNode {
   );
 
   return (
-    <Screen
+    <ScanLayout
       header={
         <ScreenHeader
           title={
@@ -105,7 +105,7 @@ export function ScanScreen(props: StackScreenProps<'Scan'>): ReactNode {
         />
       )}
       {leaveRequest && <LeaveScanDialog scan={scan} request={leaveRequest} />}
-    </Screen>
+    </ScanLayout>
   );
 }
 

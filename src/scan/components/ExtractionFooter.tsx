@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { useIsPhoneLandscape } from '../../components/useIsPhoneLandscape';
 import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { isDoubleTap } from '../../utils/doubleTap';
@@ -26,7 +25,6 @@ export function ExtractionFooter({
 }: ExtractionFooterProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isLandscape = useIsPhoneLandscape();
   const [mountTimeMs] = useState(() => performance.now());
 
   function returnToReview(): void {
@@ -58,10 +56,7 @@ export function ExtractionFooter({
         };
   return (
     <View style={styles.buttons}>
-      <Button
-        {...mainAction}
-        style={isLandscape ? styles.button : styles.fullWidthButton}
-      />
+      <Button {...mainAction} style={styles.fullWidthButton} />
       <Button
         label={t('scan.incomplete.editPages')}
         tone="neutral"

@@ -34,10 +34,7 @@ export function ExtractionProgress({
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      contentContainerStyle={[
-        styles.content,
-        isLandscape && styles.landscapeContent,
-      ]}
+      contentContainerStyle={styles.content}
     >
       <ProgressRing
         // The current page counts as half read.
@@ -74,12 +71,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    rowGap: spacing.xxl,
-    columnGap: spacing.xxxl,
-    padding: spacing.gutter,
+    gap: spacing.xxl,
+    paddingHorizontal: spacing.gutter,
   },
-  landscapeContent: { flexDirection: 'row', paddingVertical: 0 },
-  status: { flexShrink: 1, gap: spacing.sm },
+  status: { gap: spacing.sm },
   thumbnails: {
     flexDirection: 'row',
     justifyContent: 'center',

@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { useIsPhoneLandscape } from '../../components/useIsPhoneLandscape';
 import { fixedColors, spacing } from '../../theme';
 import { PAGE_RADIUS } from './PageThumbnail';
 
 const FRAME_PADDING = spacing.xl;
-const LANDSCAPE_IMAGE_WIDTH = 360;
 
 interface PagePreviewProps {
   imageUri: string;
@@ -22,7 +20,6 @@ export function PagePreview({
   pageNumber,
 }: PagePreviewProps): ReactNode {
   const { t } = useTranslation();
-  const isLandscape = useIsPhoneLandscape();
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
@@ -35,12 +32,9 @@ export function PagePreview({
     );
   }, [imageUri]);
 
-  // In landscape the whole page would be too small to read, so it scrolls.
   const imageWidth = Math.min(
     frame.width - 2 * FRAME_PADDING,
-    isLandscape
-      ? LANDSCAPE_IMAGE_WIDTH
-      : (frame.height - 2 * FRAME_PADDING) * (aspectRatio ?? 0),
+    (frame.height - 2 * FRAME_PADDING) * (aspectRatio ?? 0),
   );
 
   return (

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
-import { useIsPhoneLandscape } from '../../components/useIsPhoneLandscape';
 import { BAR_MAX_FONT_SCALE, spacing } from '../../theme';
 import type { CaptureMethod, Scan } from '../scan';
 import { CaptureMethodList } from './CaptureMethodList';
@@ -25,18 +24,17 @@ export function ReviewFooter({
   onExtract,
 }: ReviewFooterProps): ReactNode {
   const { t } = useTranslation();
-  const isLandscape = useIsPhoneLandscape();
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
 
   return (
-    <View style={[styles.footer, isLandscape && styles.landscapeFooter]}>
-      <View style={isLandscape && styles.landscapeStrip}>
+    <View style={styles.footer}>
+      <View>
         <PageStrip
           scan={scan}
           selectedIndex={selectedIndex}
           onAdd={() => setIsAddSheetOpen(true)}
         />
-        {scan.pages.length > 1 && !isLandscape && (
+        {scan.pages.length > 1 && (
           <Text
             variant="secondary"
             color="onSurfaceVariant"
@@ -71,7 +69,5 @@ export function ReviewFooter({
 
 const styles = StyleSheet.create({
   footer: { gap: spacing.md },
-  landscapeFooter: { flexDirection: 'row', alignItems: 'center' },
-  landscapeStrip: { flex: 1 },
   hint: { paddingHorizontal: spacing.xs },
 });

@@ -58,6 +58,7 @@ const useStyles = createStyleHook(palette => ({
   card: {
     flex: 1,
     marginHorizontal: spacing.gutter,
+    marginBottom: spacing.sm,
     borderRadius: radius.largeCard,
     backgroundColor: palette.surfaceContainer,
   },
