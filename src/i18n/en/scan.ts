@@ -8,8 +8,7 @@ export const scan = {
   },
   addingPages: 'Adding pages…',
   pagesNotAdded: 'No pages were added. Your phone may be out of space.',
-  notStored:
-    'Your phone may be out of space. Extract the text now: these pages won’t be here if Sayleaf closes.',
+  notStored: 'No space to keep these pages. Extract the text now.',
   tooManyImages: {
     free: 'Added {{addedCount}} of {{selectedCount}} photos. A free scan has up to 10 pages.',
     pro: 'Added {{addedCount}} of {{selectedCount}} photos. Use + to add the rest.',
