@@ -68,7 +68,7 @@ test('an original that the picker returns is neither moved nor deleted', async (
 
 test.each([
   '/documents/scans/removed-scan/page.jpg',
-  '/documents/DOCUMENT_SCAN_0_20270108_101500.jpg',
+  '/cache/DOCUMENT_SCAN_0_20270108_101500.jpg',
   '/cache/mlkit_docscan_ui_client/4815162342.jpg',
   '/cache/rn_image_picker_lib_temp_1b9d6bcd.heic',
   '/temporary/1B9D6BCD-BBFD-4B2D-9B5D-AB8DFBBD4BED.png',

@@ -109,7 +109,7 @@ test.each([
 
 test('temporary scanner files are listed in page order', async () => {
   const getPath = (index: number) =>
-    `/documents/DOCUMENT_SCAN_${index}_20270108_101500.jpg`;
+    `/cache/DOCUMENT_SCAN_${index}_20270108_101500.jpg`;
   const fileSystem = createFakeFileSystem(
     new Map([10, 2, 0].map(index => [getPath(index), 'Image'])),
   );

@@ -8,7 +8,6 @@ function parseFirstNumber(fileName: string): number {
 /** Finds the files of the document scanner and the image picker, which never delete them. */
 export async function listTemporaryImages({
   cacheDirectory,
-  documentDirectory,
   temporaryDirectory,
   listDirectory,
 }: FileSystem): Promise<string[]> {
@@ -24,7 +23,7 @@ export async function listTemporaryImages({
 
   const pathLists = await Promise.all([
     // Document scanner: iOS, then Android.
-    findFiles(documentDirectory, /^DOCUMENT_SCAN_.+\.jpg$/),
+    findFiles(cacheDirectory, /^DOCUMENT_SCAN_.+\.jpg$/),
     findFiles(`${cacheDirectory}/mlkit_docscan_ui_client`, /\.jpe?g$/),
     // Image picker: iOS, then Android.
     findFiles(temporaryDirectory, /^[\dA-F-]{36}\.(jpg|png|gif)$/),
