@@ -8,7 +8,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('a tap on the scrim closes a sheet', async ({ page }) => {
-  await page.mouse.click(195, 200);
+  await pressButton(page, 'Dismiss');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
@@ -17,5 +17,11 @@ test('dragging the handle down closes a sheet', async ({ page }) => {
   await page.mouse.down();
   await page.mouse.move(195, 840, { steps: 10 });
   await page.mouse.up();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a sheet that is resized while it closes is removed', async ({ page }) => {
+  await page.keyboard.press('Escape');
+  await page.setViewportSize({ width: 390, height: 600 });
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });

@@ -2,8 +2,9 @@ import Sheet, {
   BottomSheetView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, motion, radius, size, spacing } from '../theme';
 import { Overlay } from './Overlay';
@@ -36,18 +37,19 @@ export function BottomSheet({
 }: BottomSheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const sheetRef = useRef<Sheet>(null);
   const windowHeight = useWindowDimensions().height;
   const [availableHeight, setAvailableHeight] = useState(windowHeight);
 
+  // Sheet's close() never calls onClose if the keyboard resizes the sheet meanwhile.
   return (
-    <Overlay onDismiss={() => sheetRef.current?.close()}>
-      <View
+    <Overlay onDismiss={onClose}>
+      <Animated.View
+        pointerEvents="box-none"
+        exiting={SlideOutDown.duration(motion.mediumMs)}
         style={styles.container}
         onLayout={event => setAvailableHeight(event.nativeEvent.layout.height)}
       >
         <Sheet
-          ref={sheetRef}
           accessible={false}
           enablePanDownToClose
           enableOverDrag={false}
@@ -85,7 +87,7 @@ export function BottomSheet({
             </View>
           </BottomSheetView>
         </Sheet>
-      </View>
+      </Animated.View>
     </Overlay>
   );
 }
@@ -106,14 +108,7 @@ function SheetHandle(): ReactNode {
 }
 
 const useStyles = createStyleHook(palette => ({
-  container: {
-    flex: 1,
-    width: '100%',
-    maxWidth: size.maxContentWidth,
-    alignSelf: 'center',
-    marginTop: spacing.sm,
-    pointerEvents: 'box-none',
-  },
+  container: { flex: 1, marginTop: spacing.sm },
   background: {
     borderRadius: 0,
     borderTopLeftRadius: radius.largeCard,

@@ -7,6 +7,8 @@ export const RegisterOverlayContext = createContext<(() => () => void) | null>(
   null,
 );
 
+export const IsOverlayOpenContext = createContext(false);
+
 /**
  * Draws a route's sheets and dialogs above it, and hides the route from screen
  * readers while one is open. Each stack route has its own host, so a pushed
@@ -14,6 +16,7 @@ export const RegisterOverlayContext = createContext<(() => () => void) | null>(
  */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const [overlayCount, setOverlayCount] = useState(0);
+  const isOverlayOpen = overlayCount > 0;
   const registerOverlay = useCallback(() => {
     setOverlayCount(count => count + 1);
     return () => setOverlayCount(count => count - 1);
@@ -23,11 +26,13 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
     <RegisterOverlayContext value={registerOverlay}>
       <PortalProvider>
         <View
-          aria-hidden={overlayCount > 0}
+          aria-hidden={isOverlayOpen}
           collapsable={false}
           style={styles.route}
         >
-          {children}
+          <IsOverlayOpenContext value={isOverlayOpen}>
+            {children}
+          </IsOverlayOpenContext>
         </View>
       </PortalProvider>
     </RegisterOverlayContext>

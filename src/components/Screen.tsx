@@ -4,9 +4,8 @@ import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppSelector } from '../store/hooks';
-import { selectSnackbar } from '../store/snackbarSlice';
 import { createStyleHook, size, spacing } from '../theme';
+import { IsOverlayOpenContext } from './OverlayHost';
 import { Snackbar } from './Snackbar';
 
 interface ScreenProps {
@@ -29,7 +28,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const snackbar = useAppSelector(selectSnackbar);
+  const isOverlayOpen = use(IsOverlayOpenContext);
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const safeAreaPadding = {
     paddingTop: insets.top,
@@ -49,7 +48,9 @@ export function Screen({
         {header}
         <View style={styles.content}>
           {children}
-          {isFocused && snackbar && <Snackbar content={snackbar} />}
+          {isFocused && !isOverlayOpen && (
+            <Snackbar position={{ bottom: spacing.md }} />
+          )}
         </View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>

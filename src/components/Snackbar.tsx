@@ -1,36 +1,43 @@
 import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useAppDispatch } from '../store/hooks';
-import {
-  snackbarDismissed,
-  type SnackbarContent,
-} from '../store/snackbarSlice';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectSnackbar, snackbarDismissed } from '../store/snackbarSlice';
 import { createStyleHook, motion, radius, spacing } from '../theme';
 import { Button } from './Button';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 const MESSAGE_TIMEOUT_MS = 4000;
 const BUTTON_TIMEOUT_MS = 10_000;
 
-export function Snackbar({ content }: { content: SnackbarContent }): ReactNode {
+interface SnackbarProps {
+  position: { top: number } | { bottom: number };
+}
+
+export function Snackbar({ position }: SnackbarProps): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { message, button } = content;
+  const content = useAppSelector(selectSnackbar);
 
-  useAnnouncement(message);
   useEffect(() => {
-    const timer = setTimeout(
-      () => dispatch(snackbarDismissed()),
-      content.button ? BUTTON_TIMEOUT_MS : MESSAGE_TIMEOUT_MS,
-    );
-    return () => clearTimeout(timer);
+    if (content) {
+      AccessibilityInfo.announceForAccessibility(content.message);
+      const timer = setTimeout(
+        () => dispatch(snackbarDismissed()),
+        content.button ? BUTTON_TIMEOUT_MS : MESSAGE_TIMEOUT_MS,
+      );
+      return () => clearTimeout(timer);
+    }
   }, [content, dispatch]);
 
+  if (!content) {
+    return null;
+  }
+  const { message, button } = content;
   return (
     <Animated.View
       entering={FadeInDown.duration(motion.shortMs)}
-      style={styles.snackbar}
+      style={[styles.snackbar, position]}
     >
       <Text variant="secondary" color="inverseOnSurface" style={styles.message}>
         {message}
@@ -56,7 +63,6 @@ const useStyles = createStyleHook(palette => ({
     position: 'absolute',
     left: spacing.gutter,
     right: spacing.gutter,
-    bottom: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     paddingEnd: spacing.xs,
