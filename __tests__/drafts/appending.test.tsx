@@ -63,6 +63,14 @@ describe('Add', () => {
     expect(getBodyInput()).toHaveDisplayValue('Lecture\n\nWhiteboard');
   });
 
+  test('says where the text was added', async () => {
+    const services = await renderEditor();
+    await pressButton('Add');
+    await pressButton(/^Scan pages/);
+    await importPages(services, ['Whiteboard']);
+    expect(screen.getByText(/added at the end/)).toBeOnTheScreen();
+  });
+
   test('opens the Paywall when the quota is used up', async () => {
     await renderEditor({}, { quota: { recordingsUsed: 3 } });
     await pressButton('Add');

@@ -28,6 +28,7 @@ export const editor = {
     recordDescription: 'Speech goes at the end of the note',
     scan: 'Scan pages',
     scanDescription: 'A whiteboard, slide or handout',
+    added: 'Text added at the end of your note',
   },
   leave: {
     title: 'Leave without saving?',
