@@ -7,12 +7,12 @@ export interface AppliedTranslation {
   mode: 'replace' | 'addBelow';
   text: string;
   /** The BCP-47 tag of `text`. */
-  language?: string;
+  language: string;
 }
 
 export function applyTranslation(
   draft: Draft,
-  { mode, text, language = draft.language }: AppliedTranslation,
+  { mode, text, language }: AppliedTranslation,
 ): Draft {
   if (mode === 'addBelow') {
     const parts = [draft.body.trimEnd(), DIVIDER, text];

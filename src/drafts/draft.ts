@@ -1,6 +1,7 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { NOTE_SOURCES, type Note, type NoteSource } from '../library/types';
-import { PARAGRAPH_SEPARATOR } from '../utils/text';
+import { countWords, PARAGRAPH_SEPARATOR } from '../utils/text';
 
 export const AUTOSAVE_INTERVAL_MS = 1000;
 
@@ -76,6 +77,11 @@ export function createDraftFromNote(draftId: string, note: Note): Draft {
 export function getNoteId(draft: Draft): string {
   return draft.noteId ?? draft.id;
 }
+
+/** Memoized, because the Editor and Home both show the count after each autosave. */
+export const countDraftWords = weakMapMemoize((draft: Draft): number =>
+  countWords(draft.body),
+);
 
 export function appendCapture(draft: Draft, capture: Capture): Draft {
   if (draft.captureIds.includes(capture.id)) {

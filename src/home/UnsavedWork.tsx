@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Draft } from '../drafts/draft';
+import { countDraftWords, type Draft } from '../drafts/draft';
 import { selectUnsavedDrafts } from '../drafts/draftsSlice';
 import { getDraftTitle } from '../drafts/draftTitle';
 import { formatDay, formatTime } from '../i18n/format';
 import { selectUnfinishedScans } from '../scan/scanSlice';
 import { useAppSelector } from '../store/hooks';
-import { countWords } from '../utils/text';
 import { UnsavedWorkRow } from './UnsavedWorkRow';
 
 function formatDayAndTime(isoDate: string): string {
@@ -17,7 +16,6 @@ function formatDayAndTime(isoDate: string): string {
 function DraftRow({ draft }: { draft: Draft }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const wordCount = useMemo(() => countWords(draft.body), [draft.body]);
   return (
     <UnsavedWorkRow
       title={t(`home.draft.${draft.noteId === null ? draft.source : 'edit'}`)}
@@ -25,7 +23,7 @@ function DraftRow({ draft }: { draft: Draft }): ReactNode {
         draft.title === null
           ? formatDayAndTime(draft.createdAt)
           : getDraftTitle(draft),
-        t('common.wordCount', { count: wordCount }),
+        t('common.wordCount', { count: countDraftWords(draft) }),
       ]}
       actionLabel={t('home.draft.open')}
       onPress={() => navigation.navigate('Editor', { draftId: draft.id })}

@@ -106,7 +106,6 @@ export function EditorScreen({
 const styles = StyleSheet.create({
   content: {
     flex: 1,
-    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.md,
   },

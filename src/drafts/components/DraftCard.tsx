@@ -1,11 +1,11 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { NoteBadges } from '../../library/components/NoteBadges';
 import { createStyleHook, spacing } from '../../theme';
-import { countWords } from '../../utils/text';
+import { countDraftWords } from '../draft';
 import type { DraftChanges, DraftEntry } from '../draftsSlice';
 import { BodyInput } from './BodyInput';
 import { TitleInput } from './TitleInput';
@@ -24,11 +24,12 @@ export function DraftCard({
 }: DraftCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const [isShort, setIsShort] = useState(false);
   const [focusedBodyRevision, setFocusedBodyRevision] = useState<number | null>(
     null,
   );
-  const wordCount = useMemo(() => countWords(draft.body), [draft.body]);
+  const wordCount = countDraftWords(draft);
   const isHeadingHidden = isShort && focusedBodyRevision === bodyRevision;
 
   return (
@@ -36,7 +37,9 @@ export function DraftCard({
       isLarge
       style={styles.card}
       onLayout={event =>
-        setIsShort(event.nativeEvent.layout.height < MIN_FULL_LAYOUT_HEIGHT)
+        setIsShort(
+          event.nativeEvent.layout.height < MIN_FULL_LAYOUT_HEIGHT * fontScale,
+        )
       }
     >
       <View style={[styles.heading, isHeadingHidden && styles.hidden]}>

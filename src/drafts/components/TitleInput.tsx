@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
@@ -21,11 +21,7 @@ export function TitleInput({
 }: TitleInputProps): ReactNode {
   const { t } = useTranslation();
   const [editedTitle, setEditedTitle] = useState(draft.title);
-  const defaultTitle = useMemo(
-    () => createDefaultTitle(draft.body),
-    [draft.body],
-  );
-  const title = editedTitle ?? defaultTitle;
+  const title = editedTitle ?? createDefaultTitle(draft.body);
   const excessCount = countExcessTitleCharacters(title);
 
   return (
