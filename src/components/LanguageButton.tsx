@@ -3,7 +3,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getLanguageName } from '../i18n/languageNames';
+import { getLanguageName, getShortLanguageName } from '../i18n/languageNames';
 import {
   BAR_MAX_FONT_SCALE,
   createStyleHook,
@@ -41,7 +41,7 @@ export function LanguageButton({
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           style={styles.name}
         >
-          {name}
+          {getShortLanguageName(languageTag)}
         </Text>
         <Icon source={ChevronDown} size={16} />
       </View>

@@ -23,7 +23,7 @@ export interface LanguageOption {
   accessibilityHint?: string;
 }
 
-export interface LanguageSection {
+interface LanguageSection {
   title: string;
   options: LanguageOption[];
 }

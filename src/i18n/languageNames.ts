@@ -2,7 +2,7 @@ import { parseLanguageTag } from '../utils/languageTag';
 // Hermes has no Intl.DisplayNames. These names are from the Unicode CLDR.
 import displayNames from './displayNames.json';
 
-export interface LanguageName {
+interface LanguageName {
   /** For example "Spanish (Spain)". */
   english: string;
   /** For example "Español (España)". */
@@ -17,11 +17,20 @@ function findName(subtags: (string | undefined)[]): LanguageName | undefined {
   return english && native ? { english, native } : undefined;
 }
 
+function getNameWithoutRegion(
+  language: string,
+  script: string | undefined,
+): LanguageName {
+  return (
+    findName([language, script]) ??
+    findName([language]) ?? { english: language, native: language }
+  );
+}
+
 /** A language or region without a bundled name is shown as its code. */
 export function getLanguageName(tag: string): LanguageName {
   const { language, script, region } = parseLanguageTag(tag);
-  const name = findName([language, script]) ??
-    findName([language]) ?? { english: language, native: language };
+  const name = getNameWithoutRegion(language, script);
   if (!region) {
     return name;
   }
@@ -31,6 +40,13 @@ export function getLanguageName(tag: string): LanguageName {
       native: `${name.native} (${region})`,
     }
   );
+}
+
+/** Returns the native name with the region's code, for example "Deutsch (DE)". */
+export function getShortLanguageName(tag: string): string {
+  const { language, script, region } = parseLanguageTag(tag);
+  const { native } = getNameWithoutRegion(language, script);
+  return region ? `${native} (${region})` : native;
 }
 
 /** Returns the English name without script or region, for example "Spanish". */
