@@ -10,7 +10,7 @@ import {
   type Simulation,
 } from '../../test/faultModel/simulation';
 
-const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 100);
+const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 300);
 
 jest.setTimeout(Math.max(120_000, SEQUENCE_COUNT * 1000));
 jest.useFakeTimers();
@@ -18,13 +18,18 @@ jest.useFakeTimers();
 const stepArbitrary = fc.record({
   command: fc.constantFrom(
     ...(Object.keys(COMMANDS) as (keyof typeof COMMANDS)[]),
+    // Repeated, so that these commands are chosen more often.
+    'editDraft',
+    'editDraft',
+    'editNote',
     'saveDraft',
   ),
   choice: fc.nat(11),
   fault: fc.option(
     fc.record({
       kind: fc.constantFrom('failure', 'kill'),
-      callIndex: fc.nat(14),
+      // Typing makes few storage calls, so a high callIndex never reaches it.
+      callIndex: fc.oneof(fc.nat(2), fc.nat(14)),
     }),
     { freq: 3 },
   ),
@@ -51,7 +56,7 @@ function checkSequences(
         await assertInvariant(simulation);
       },
     ),
-    { seed: 1, numRuns: SEQUENCE_COUNT },
+    { seed: 1, numRuns: SEQUENCE_COUNT, unbiased: true },
   );
 }
 
