@@ -4,6 +4,7 @@ import { createStyleHook, radius, spacing, type Tone } from '../theme';
 import type { IconSource } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useIsPhoneLandscape } from './useIsPhoneLandscape';
 
 interface EmptyStateProps {
   icon: IconSource;
@@ -25,6 +26,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const isLandscape = useIsPhoneLandscape();
   return (
     <ScrollView
       contentContainerStyle={styles.container}
@@ -32,12 +34,12 @@ export function EmptyState({
       alwaysBounceVertical={false}
     >
       <View style={[styles.content, isCard && styles.card]}>
-        <IconTile icon={icon} tone={tone} variant="leaf" />
+        {!isLandscape && <IconTile icon={icon} tone={tone} variant="leaf" />}
         <Text
           role="heading"
           variant="largeTitle"
           align="center"
-          style={styles.title}
+          style={!isLandscape && styles.title}
         >
           {title}
         </Text>

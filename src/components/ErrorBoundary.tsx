@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { createStyleHook } from '../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -34,7 +34,7 @@ function ErrorFallback({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.screen}>
+    <SafeAreaView style={styles.screen}>
       <EmptyState
         icon={TriangleAlert}
         tone="error"
@@ -43,7 +43,7 @@ function ErrorFallback({ onRetry }: { onRetry: () => void }): ReactNode {
       >
         <Button label={t('common.tryAgain')} onPress={onRetry} />
       </EmptyState>
-    </View>
+    </SafeAreaView>
   );
 }
 

@@ -6,7 +6,7 @@ import {
 } from 'react-native';
 import { typography, usePalette, type TextVariant } from '../theme';
 
-export interface TextInputProps extends NativeTextInputProps {
+interface TextInputProps extends NativeTextInputProps {
   accessibilityLabel: string;
   variant?: TextVariant;
   ref?: Ref<NativeTextInput>;

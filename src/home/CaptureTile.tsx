@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
     borderRadius: radius.largeCard,
   },
-  compactTile: { flexBasis: 0, minHeight: 188 },
+  compactTile: { flexBasis: 0 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

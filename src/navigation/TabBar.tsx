@@ -63,7 +63,11 @@ export function TabBar({
           >
             <View
               collapsable={false}
-              style={[styles.indicator, isSelected && styles.selectedIndicator]}
+              style={[
+                styles.indicator,
+                isLandscape && styles.landscapeIndicator,
+                isSelected && styles.selectedIndicator,
+              ]}
             >
               <Icon
                 source={ICONS[name]}
@@ -99,7 +103,7 @@ const useStyles = createStyleHook(palette => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
   },
   indicator: {
     width: 64,
@@ -108,5 +112,6 @@ const useStyles = createStyleHook(palette => ({
     justifyContent: 'center',
     borderRadius: radius.tile,
   },
+  landscapeIndicator: { width: size.touchTarget },
   selectedIndicator: { backgroundColor: palette.primaryContainer },
 }));

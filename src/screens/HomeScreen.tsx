@@ -58,7 +58,12 @@ export function HomeScreen(): ReactNode {
       <ScrollView contentContainerStyle={styles.content}>
         <DamagedDraftNotice />
         {!isCompact && <UnsavedWork />}
-        <View style={isCompact ? styles.tileRow : styles.tileColumn}>
+        <View
+          style={[
+            isCompact ? styles.tileRow : styles.tileColumn,
+            !isLandscape && styles.portraitTiles,
+          ]}
+        >
           <CaptureTile kind="record" isCompact={isCompact} />
           <CaptureTile kind="scan" isCompact={isCompact} />
         </View>
@@ -87,5 +92,6 @@ const styles = StyleSheet.create({
   },
   tileRow: { flexDirection: 'row', gap: spacing.md },
   tileColumn: { flexGrow: 1, gap: spacing.md },
+  portraitTiles: { minHeight: 188 },
   caption: { marginTop: 'auto', paddingVertical: spacing.xs },
 });
