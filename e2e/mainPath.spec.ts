@@ -17,7 +17,10 @@ async function searchAfterReload(
   await page.reload();
   await pressTab(page, 'Library');
   await page.getByRole('searchbox').fill(searchText);
-  await pressButton(page, new RegExp(`^${title}.*${searchText}`, 'is'));
+  await page
+    .getByRole('button', { name: title })
+    .filter({ hasText: searchText })
+    .click();
   await page.getByRole('heading', { name: title }).waitFor();
 }
 

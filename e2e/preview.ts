@@ -47,6 +47,8 @@ export async function captureScreen(page: Page, name: string) {
     await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
     await page.getByTestId('app-frame').screenshot({
       path: `screenshots/${name}-${page.viewportSize()?.width}-${colorScheme}.png`,
+      // Expo shows this badge whenever a file of the project changes.
+      style: '.__expo_fast_refresh { display: none !important }',
     });
   }
 }

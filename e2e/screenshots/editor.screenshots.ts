@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { BANNER_HEIGHT } from '../../dev/browser/frameSize';
 import { captureScreen, openPreview, pressButton, test } from '../preview';
 
 async function openEditor(page: Page, options: string) {
@@ -35,6 +36,7 @@ test('editor of a free user', async ({ page }) => {
     .click();
   await pressButton(page, 'Replace');
   await captureScreen(page, 'editor-replaced');
+  await pressButton(page, 'Copy');
   await pressButton(page, 'Add');
   await captureScreen(page, 'editor-add-free');
 });
@@ -54,4 +56,21 @@ test('editor on a full disk', async ({ page }) => {
   await pressButton(page, 'Save');
   await pressButton(page, 'Save to Unfiled');
   await captureScreen(page, 'editor-disk-full');
+});
+
+test('home and editor in landscape', async ({ page }) => {
+  const { width, height } = page.viewportSize()!;
+  await openPreview(
+    page,
+    '/?draft=sample&entitlement=active&library=sample&orientation=landscape',
+  );
+  await page.setViewportSize({
+    width: height - BANNER_HEIGHT,
+    height: width + BANNER_HEIGHT,
+  });
+  await captureScreen(page, 'home-landscape');
+  await pressButton(page, /^Unsaved recording/);
+  await captureScreen(page, 'editor-landscape');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'editor-landscape-save');
 });

@@ -22,3 +22,18 @@ test('home with a damaged draft', async ({ page }) => {
   await pressButton(page, 'Details');
   await captureScreen(page, 'home-damaged-draft-dialog');
 });
+
+test('recovery screen after a render error', async ({ page }) => {
+  // The row of a draft formats its time while it renders.
+  await page.addInitScript(() => {
+    Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', {
+      value: undefined,
+    });
+  });
+  await openPreview(page, '/?draft=sample');
+  await page.addStyleTag({
+    content: '#error-overlay, #error-toast { display: none }',
+  });
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen(page, 'render-error');
+});
