@@ -45,10 +45,9 @@ test('iOS gets a white page', async () => {
 });
 
 test('iOS gets its margins only as padding', async () => {
-  expect(await getConversionOptions('ios')).toMatchObject({
-    html: expect.not.stringContaining('@page'),
-    padding: 54,
-  });
+  const options = await getConversionOptions('ios');
+  expect(options?.padding).toBe(54);
+  expect(options?.html).not.toContain('@page');
 });
 
 test('Android gets its margins as a CSS rule', async () => {
