@@ -42,6 +42,13 @@ test('the sheet shows which part is being translated', async () => {
   expect(screen.getByText('Translating part 2 of 3')).toBeOnTheScreen();
 });
 
+test('the screen stays awake until the last part is translated', async () => {
+  const services = await startThreePartTranslation();
+  expect(services.device.isScreenKeptAwake).toBe(true);
+  await advanceTime(3 * REQUEST_DURATION_MS);
+  expect(services.device.isScreenKeptAwake).toBe(false);
+});
+
 test.each(['Cancel', 'Dismiss'])('%s sends no further part', async name => {
   const services = await startThreePartTranslation();
   await pressButton(name);

@@ -38,7 +38,9 @@ async function translateChunk(
 export function translateChunks(
   request: TranslationRequest,
 ): AppThunk<Promise<TranslationFailure | null>> {
-  return async (dispatch, _getState, { network, translator }) => {
+  return async (dispatch, _getState, { device, network, translator }) => {
+    // Auto-lock would suspend the app before the last part of a long note.
+    const releaseWakeLock = device.keepScreenAwake();
     try {
       for (const chunk of request.chunks) {
         if (!(await network.isConnected())) {
@@ -62,6 +64,8 @@ export function translateChunks(
       }
       dispatch(trackEvent('translation_finished', { isSuccessful: false }));
       return 'requestFailed';
+    } finally {
+      releaseWakeLock();
     }
   };
 }
