@@ -159,6 +159,13 @@ describe('restoring as a lapsed user', () => {
     ).toBeOnTheScreen();
   });
 
+  test('keeps the screen awake only while it shows progress', async () => {
+    await selectSlowBackup();
+    expect(services.device.isScreenKeptAwake).toBe(true);
+    await advanceTime(5000);
+    expect(services.device.isScreenKeptAwake).toBe(false);
+  });
+
   test('stops when the user confirms leaving', async () => {
     await selectSlowBackup();
     await pressButton('Back');

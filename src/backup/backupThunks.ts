@@ -36,7 +36,7 @@ function runTask(
   task: BackupTask,
   createThunk: (onProgress: ProgressListener) => AppThunk<Promise<BackupState>>,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { fileSystem }) => {
+  return async (dispatch, getState, { device, fileSystem }) => {
     function reportProgress(progress: number): void {
       const state = selectBackup(getState());
       if (state.status === 'running' && state.isCancelRequested) {
@@ -49,6 +49,8 @@ function runTask(
       return;
     }
     dispatch(backupTaskStarted(task));
+    // Auto-lock would suspend the app during a large restore.
+    const releaseWakeLock = device.keepScreenAwake();
     try {
       dispatch(backupTaskSettled(await dispatch(createThunk(reportProgress))));
     } catch (error) {
@@ -67,6 +69,8 @@ function runTask(
             : { status: 'failed', task, errorCode },
         ),
       );
+    } finally {
+      releaseWakeLock();
     }
   };
 }
