@@ -5,8 +5,8 @@ import {
 } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 import { createThrottle } from '../../utils/throttle';
+import { createAndroidNormalizer } from './androidNormalizer';
 import { createIosNormalizer } from './iosNormalizer';
-import { createAndroidNormalizer } from './resultNormalizer';
 import type { RunEndEvent, SpeechListener, SpeechRun } from './types';
 
 /** The library omits `end` after some errors. */

@@ -1,30 +1,18 @@
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 import { RecordingSessionModule } from '../../../modules/recording-session';
+import { rejectAfterTimeout } from '../../utils/rejectAfterTimeout';
 import type { SpeechLanguage } from './types';
 
 /** Android's speech service can leave the request unanswered. */
 const LOCALES_TIMEOUT_MS = 8000;
 
-function getLocales(): ReturnType<typeof recognizer.getSupportedLocales> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () =>
-        reject(
-          new Error(`getSupportedLocales exceeded ${LOCALES_TIMEOUT_MS} ms.`),
-        ),
-      LOCALES_TIMEOUT_MS,
-    );
-    // Without a service package, Android queries the recognizer that start() uses.
-    recognizer
-      .getSupportedLocales({})
-      .finally(() => clearTimeout(timer))
-      .then(resolve, reject);
-  });
-}
-
 export async function listOnDeviceLanguages(): Promise<SpeechLanguage[]> {
-  const { locales, installedLocales } = await getLocales();
+  const { locales, installedLocales } = await rejectAfterTimeout(
+    // Without a service package, Android queries the recognizer that start() uses.
+    recognizer.getSupportedLocales({}),
+    LOCALES_TIMEOUT_MS,
+  );
   if (Platform.OS === 'android') {
     return locales.map(tag => ({
       tag,

@@ -1,61 +1,84 @@
 import { joinWords } from '../../utils/text';
 import type { NativeResult } from './resultNormalizer';
-import {
-  alignPrefix,
-  countOverlap,
-  splitWords,
-  type Word,
-} from './wordAlignment';
+import { alignPrefix, splitWords, type Word } from './wordAlignment';
 
-/** One result of Apple's recognizer. */
+/** One result of the recognizer. */
 interface Hypothesis {
   text: string;
   words: Word[];
+  /** Counts two characters of an unspaced script as one word. */
+  wordCount: number;
+  /** The estimated number of letters if numbers are spelled out. */
+  spokenLength: number;
   isFinal: boolean;
 }
 
 // These thresholds are heuristics. In doubt, they repeat words rather than lose them.
-const MIN_RESET_PAUSE_MS = 1000;
+export const MIN_RESET_PAUSE_MS = 1000;
 /** The first partial result of an utterance rarely has more words. */
 const MAX_OPENING_WORD_COUNT = 3;
 const PHRASE_WORD_COUNT = 5;
 const SENTENCE_WORD_COUNT = 8;
+/** A revision keeps at least this share of the spoken length. */
+const MIN_REVISION_LENGTH_RATIO = 0.75;
+const MIN_SAME_TEXT_SIMILARITY = 0.8;
+const MIN_KEPT_TEXT_SIMILARITY = 0.75;
+const MAX_UNRELATED_SIMILARITY = 0.25;
 /** A number in digits is about this many times shorter than in words. */
 const LETTERS_PER_DIGIT = 8;
 /** A common beginning of this length proves a continuation, so hours of cumulative text need no alignment. */
 const CONCLUSIVE_PREFIX_LENGTH = 200;
 
-function createHypothesis(text: string, isFinal: boolean): Hypothesis {
-  return { text, words: splitWords(text), isFinal };
-}
-
-function estimateSpokenLength({ words }: Hypothesis): number {
+function createHypothesis(text: string, isFinal = false): Hypothesis {
+  const words = splitWords(text);
   const characters = words.map(word => word.key).join('');
   const digitCount = characters.match(/\d/g)?.length ?? 0;
-  return characters.length + digitCount * (LETTERS_PER_DIGIT - 1);
+  return {
+    text,
+    words,
+    wordCount: words.length - words.filter(word => word.isUnspaced).length / 2,
+    spokenLength: characters.length + digitCount * (LETTERS_PER_DIGIT - 1),
+    isFinal,
+  };
 }
 
-/** Whether `next` starts with the text of `final`, as opposed to a speaker who repeats its words. */
-function isCumulative(final: Hypothesis, next: Hypothesis): boolean {
+/**
+ * Whether `next` starts with the text of `final`, as opposed to a speaker who
+ * repeats its words. `hasReset` is true if the run's text has restarted before.
+ */
+function isCumulative(
+  final: Hypothesis,
+  next: Hypothesis,
+  hasReset: boolean,
+): boolean {
   const { wordCount, similarity } = alignPrefix(final.words, next.words);
   const lastWord = next.words[wordCount - 1];
-  const isLong = final.words.length > MAX_OPENING_WORD_COUNT;
+  const isLong = final.wordCount > MAX_OPENING_WORD_COUNT;
   if (!lastWord || similarity < 0.6) {
     return false;
   }
-  if (final.words.length >= SENTENCE_WORD_COUNT && similarity >= 0.8) {
+  if (
+    final.wordCount >= SENTENCE_WORD_COUNT &&
+    similarity >= MIN_SAME_TEXT_SIMILARITY
+  ) {
     return true;
   }
   // A few similar words are weak evidence, so the ending must match too.
   if (wordCount === next.words.length) {
     return (
       similarity === 1 &&
-      (next.isFinal || isLong || (wordCount > 1 && next.text === final.text))
+      (next.isFinal ||
+        isLong ||
+        (final.wordCount > 1 && next.text === final.text))
     );
+  }
+  const isVerbatim = next.text.startsWith(final.text);
+  if (hasReset && !isLong) {
+    return lastWord.hasPunctuation && isVerbatim;
   }
   return (
     lastWord.hasPunctuation ||
-    next.text.startsWith(final.text) ||
+    isVerbatim ||
     (isLong && lastWord.key === final.words.at(-1)?.key)
   );
 }
@@ -66,81 +89,117 @@ function isReset(
   next: Hypothesis,
   pauseMs: number,
 ): boolean {
-  const isOpening = next.words.length <= MAX_OPENING_WORD_COUNT;
-  const lengthRatio =
-    estimateSpokenLength(next) / estimateSpokenLength(partial);
+  const { wordCount } = partial;
+  const lengthRatio = next.spokenLength / partial.spokenLength;
+  const isShortened = lengthRatio < MIN_REVISION_LENGTH_RATIO;
+  const { similarity } = alignPrefix(partial.words, next.words);
+  const isUnrelated = similarity <= MAX_UNRELATED_SIMILARITY;
+  const isOpening = next.wordCount <= MAX_OPENING_WORD_COUNT;
   // No revision removes most of a sentence.
   if (
-    (partial.words.length >= PHRASE_WORD_COUNT && lengthRatio < 0.4) ||
-    (partial.words.length >= SENTENCE_WORD_COUNT &&
-      isOpening &&
-      lengthRatio < 0.75)
+    (wordCount >= PHRASE_WORD_COUNT && lengthRatio < 0.4) ||
+    (wordCount >= PHRASE_WORD_COUNT && isShortened && isUnrelated) ||
+    (wordCount >= SENTENCE_WORD_COUNT && isShortened && isOpening)
   ) {
     return true;
   }
   if (pauseMs < MIN_RESET_PAUSE_MS) {
     return false;
   }
-  // After a pause, a continuation keeps most of the words.
-  const { similarity } = alignPrefix(partial.words, next.words);
-  if (!next.isFinal && isOpening) {
-    return similarity <= 0.5 || lengthRatio < 0.75;
+  // A final result can replace a word or two, or format a number.
+  if (next.isFinal) {
+    return (
+      isUnrelated && (wordCount > 2 || lengthRatio > 2) && !/\d/.test(next.text)
+    );
   }
-  const isFormattedNumber = next.isFinal && /\d/.test(next.text);
-  return partial.words.length >= 3 && similarity <= 0.25 && !isFormattedNumber;
+  // After a pause, a continuation keeps most of the words and does not merely remove text.
+  const isProperPrefix =
+    partial.text.startsWith(next.text) && partial.text !== next.text;
+  return (
+    isShortened ||
+    (isOpening ? similarity <= 0.5 || isProperPrefix : isUnrelated)
+  );
 }
 
-/** If `next` lost the beginning of `partial` but kept its end, returns the length of that end; otherwise 0. */
-function measureRetainedEnding(partial: Hypothesis, next: Hypothesis): number {
-  const retainedCount = countOverlap(partial.words, next.words);
-  const droppedCount = partial.words.length - retainedCount;
-  return retainedCount >= 2 &&
-    droppedCount >= 4 &&
-    next.words.length < partial.words.length
-    ? (next.words[retainedCount - 1]?.endIndex ?? 0)
-    : 0;
+/** If `next` starts with the last `minKeptCount` or more words of `partial`, returns the length of the text before them. */
+function measureTruncation(
+  partial: Hypothesis,
+  next: Hypothesis,
+  minKeptCount: number,
+): number | undefined {
+  if (next.words.length >= partial.words.length) {
+    return undefined;
+  }
+  const droppedCount = partial.words.findIndex(
+    (word, index, words) =>
+      words.length - index >= minKeptCount &&
+      word.key === next.words[0]?.key &&
+      words[index + 1]?.key === next.words[1]?.key &&
+      alignPrefix(words.slice(index), next.words).similarity >=
+        MIN_KEPT_TEXT_SIMILARITY,
+  );
+  // A revision can remove a false start.
+  return droppedCount > MAX_OPENING_WORD_COUNT
+    ? partial.words[droppedCount - 1]?.endIndex
+    : undefined;
 }
 
-type ResultRelation =
-  /** Revises or extends the previous result. */
-  | { type: 'continuation' }
-  /** Starts with the earlier utterances of the run, followed by the previous result. */
-  | { type: 'wholeRun' }
-  /** Its first `repeatedLength` characters repeat the end of the previous result. */
-  | { type: 'newUtterance'; repeatedLength: number };
-
-/** `earlierText` is the run's text before `previous`; `pauseMs` is the time since the last new word. */
-export function classifyResult(
+/**
+ * Returns the length of the beginning of `previous` that `next` no longer
+ * contains: 0 for a continuation, and the whole text for a new utterance.
+ */
+export function measureDroppedText(
   previous: NativeResult,
   next: NativeResult,
-  { earlierText, pauseMs }: { earlierText: string; pauseMs: number },
-): ResultRelation {
+  { pauseMs, hasReset }: { pauseMs: number; hasReset: boolean },
+): number {
   const prefix = previous.text.slice(0, CONCLUSIVE_PREFIX_LENGTH);
   if (
-    prefix.length === CONCLUSIVE_PREFIX_LENGTH &&
-    next.text.startsWith(prefix)
+    next.text.startsWith(prefix) &&
+    (prefix.length === CONCLUSIVE_PREFIX_LENGTH ||
+      (!previous.isFinal && pauseMs < MIN_RESET_PAUSE_MS))
   ) {
-    return { type: 'continuation' };
+    return 0;
   }
   const before = createHypothesis(previous.text, previous.isFinal);
   const after = createHypothesis(next.text, next.isFinal);
-  if (!previous.isFinal) {
-    const repeatedLength =
-      pauseMs < MIN_RESET_PAUSE_MS ? measureRetainedEnding(before, after) : 0;
-    return repeatedLength > 0 || isReset(before, after, pauseMs)
-      ? { type: 'newUtterance', repeatedLength }
-      : { type: 'continuation' };
+  if (previous.isFinal) {
+    return isCumulative(before, after, hasReset) ? 0 : previous.text.length;
   }
-  if (isCumulative(before, after)) {
-    return { type: 'continuation' };
+  // After a pause, a speaker may repeat the last few words.
+  const minKeptCount = pauseMs < MIN_RESET_PAUSE_MS ? 2 : SENTENCE_WORD_COUNT;
+  return (
+    measureTruncation(before, after, minKeptCount) ??
+    (isReset(before, after, pauseMs) ? previous.text.length : 0)
+  );
+}
+
+/** Whether `nextText` is too short to be a revision of `partialText`, at any timing. */
+export function isSentenceDiscarded(
+  partialText: string,
+  nextText: string,
+): boolean {
+  return (
+    nextText.length < partialText.length * MIN_REVISION_LENGTH_RATIO &&
+    isReset(createHypothesis(partialText), createHypothesis(nextText), 0)
+  );
+}
+
+/** Whether `nextText` starts with `earlierText`, which `previousText` had dropped. */
+export function isWholeRun(
+  earlierText: string,
+  previousText: string,
+  nextText: string,
+): boolean {
+  const addedLength = nextText.length - previousText.length;
+  if (earlierText === '' || addedLength < earlierText.length / 2) {
+    return false;
   }
-  const isWholeRun =
-    next.text.length > earlierText.length &&
-    isCumulative(
-      createHypothesis(joinWords(earlierText, previous.text), true),
-      after,
-    );
-  return isWholeRun
-    ? { type: 'wholeRun' }
-    : { type: 'newUtterance', repeatedLength: 0 };
+  const words = splitWords(nextText);
+  const runWords = splitWords(joinWords(earlierText, previousText));
+  const { similarity } = alignPrefix(runWords, words);
+  return (
+    similarity >= MIN_SAME_TEXT_SIMILARITY &&
+    similarity > alignPrefix(splitWords(previousText), words).similarity
+  );
 }
