@@ -2,6 +2,7 @@ import {
   recordingPaused,
   recordingResumed,
   recordingStopped,
+  selectRecording,
 } from '../../src/recording/recordingSlice';
 import { RETRY_DELAYS_MS } from '../../src/recording/runRecording';
 import {
@@ -76,6 +77,32 @@ test.each([
   await advanceTimers(60_000);
   expect(getStatus()).toBe('paused');
   expect(speech.startedTags).toHaveLength(1);
+});
+
+test('a recognizer that becomes unavailable in mid-lecture is retried', async () => {
+  const { speech, getStatus } = await startStoreRecording();
+  speech.emitEvent({ type: 'partial', text: 'Vectors' });
+  speech.startResponse = { type: 'error', code: 'recognizerUnavailable' };
+  speech.emitEvent(TRANSIENT_ERROR);
+  await advanceTimers(1000);
+  speech.startResponse = { type: 'start' };
+  await advanceTimers(1000);
+  expect(getStatus()).toBe('listening');
+});
+
+test('a stall is reported as a gap from the last level', async () => {
+  const { speech, store } = await startStoreRecording();
+  speech.emitLevel(0.5);
+  await advanceTimers(speech.stallTimeoutMs);
+  expect(selectRecording(store.getState())?.missedMs).toBe(
+    speech.stallTimeoutMs,
+  );
+});
+
+test('silence is not reported as a gap if the recognizer has no levels', async () => {
+  const { speech, store } = await startStoreRecording();
+  await advanceTimers(speech.stallTimeoutMs);
+  expect(selectRecording(store.getState())?.missedMs).toBe(0);
 });
 
 test('the watchdog restarts a stalled run', async () => {

@@ -86,6 +86,12 @@ export const recordingSlice = createSlice({
         }
       },
     },
+    /** A stalled run stops hearing long before it ends. The payload is the time of its last input. */
+    audioInputEnded({ active }, { payload: atMs }: PayloadAction<number>) {
+      if (active?.status === 'starting') {
+        active.gapStartMs = Math.min(active.gapStartMs ?? atMs, atMs);
+      }
+    },
     recordingPaused: {
       prepare: addTimestamp<PauseReason>,
       reducer({ active }, { payload: reason, meta }: TimedAction<PauseReason>) {
@@ -158,6 +164,7 @@ export const recordingSlice = createSlice({
 export const {
   recordingStarted,
   speechEventReceived,
+  audioInputEnded,
   recordingPaused,
   recordingResumed,
   recordingStopped,

@@ -2,7 +2,9 @@ import type { ListenerEffectAPI } from '@reduxjs/toolkit';
 import type { AppDispatch, RootState, StoreServices } from '../store/types';
 import { isCapturing, isRunEnd, type PauseReason } from './recording';
 import {
+  audioInputEnded,
   recordingPaused,
+  selectHasWords,
   selectRecording,
   selectRecordingStatus,
   speechEventReceived,
@@ -29,12 +31,18 @@ function isFailedRun({
   return !hasResults && durationMs < minDurationMs;
 }
 
-/** Returns undefined if another run can follow. */
-function getPauseReason({ endEvent }: RunSummary): PauseReason | undefined {
-  if (endEvent.type === 'error' && endEvent.code !== 'transient') {
+function getPauseReason({ endEvent }: RunSummary): PauseReason {
+  if (endEvent.type === 'error') {
     return endEvent.code;
   }
-  return endEvent.type === 'interruption' ? 'interruption' : undefined;
+  return endEvent.type === 'interruption' ? 'interruption' : 'transient';
+}
+
+/** A recognizer that has produced words is set up, so it may be unavailable only briefly. */
+function isRetryable(reason: PauseReason, hasWords: boolean): boolean {
+  return (
+    reason === 'transient' || (reason === 'recognizerUnavailable' && hasWords)
+  );
 }
 
 /** Restarts the recognizer until the recording pauses, stops or changes its language. */
@@ -60,11 +68,17 @@ async function captureSpeech(
     if (isCancelled(state)) {
       return;
     }
+    if (summary.lastLevelAtMs !== undefined) {
+      dispatch(audioInputEnded(summary.lastLevelAtMs));
+    }
 
     failureCount = isFailedRun(summary) ? failureCount + 1 : 0;
     const pauseReason = getPauseReason(summary);
-    if (pauseReason || failureCount > RETRY_DELAYS_MS.length) {
-      dispatch(recordingPaused(pauseReason ?? 'transient'));
+    if (
+      !isRetryable(pauseReason, selectHasWords(state)) ||
+      failureCount > RETRY_DELAYS_MS.length
+    ) {
+      dispatch(recordingPaused(pauseReason));
     } else if (failureCount > 0) {
       await condition(
         (_action, nextState) => isCancelled(nextState),

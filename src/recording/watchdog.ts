@@ -13,6 +13,8 @@ export interface RunSummary {
   endEvent: RunEndEvent;
   durationMs: number;
   hasResults: boolean;
+  /** Undefined if the recognizer reported no level. */
+  lastLevelAtMs: number | undefined;
 }
 
 interface MonitoredRun {
@@ -29,6 +31,7 @@ export function startMonitoredRun(
   const startMs = performance.now();
   let phase: 'running' | 'stopping' | 'ended' = 'running';
   let hasResults = false;
+  let lastLevelAtMs: number | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let resolveSummary: (summary: RunSummary) => void;
   const summary = new Promise<RunSummary>(resolve => {
@@ -58,6 +61,7 @@ export function startMonitoredRun(
         endEvent: event,
         durationMs: performance.now() - startMs,
         hasResults,
+        lastLevelAtMs,
       });
     } else {
       hasResults ||= event.type !== 'start';
@@ -67,7 +71,10 @@ export function startMonitoredRun(
   }
 
   resetTimeout(START_TIMEOUT_MS);
-  const removeLevelListener = speech.addLevelListener(handleHeartbeat);
+  const removeLevelListener = speech.addLevelListener(() => {
+    lastLevelAtMs = performance.now();
+    handleHeartbeat();
+  });
   const run = speech.startRun(languageTag, handleEvent);
 
   return {

@@ -3,7 +3,7 @@ export interface SpeechLanguage {
   availability: 'installed' | 'downloadable';
 }
 
-/** Only a `transient` error can be resolved by starting another run. */
+/** Another run can resolve a `transient` error. The others usually need the user. */
 export type SpeechErrorCode =
   | 'transient'
   | 'languageUnavailable'
