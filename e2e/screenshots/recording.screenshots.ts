@@ -52,8 +52,11 @@ test('landscape', async ({ page }) => {
     width: height - BANNER_HEIGHT,
     height: width + BANNER_HEIGHT,
   });
-  await startRecording(page, 'orientation=landscape');
+  await openPreview(page, '/record?orientation=landscape&speech=call');
+  await captureWhenShown(page, 'Ready when you are', 'record-landscape-ready');
+  await pressButton(page, 'Start');
   await captureWhenShown(page, 'three stages', 'record-landscape');
+  await captureWhenShown(page, 'Paused for a call', 'record-landscape-paused');
 });
 
 test('denied microphone', async ({ page }) => {

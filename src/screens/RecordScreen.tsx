@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { LanguageButton } from '../components/LanguageButton';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
+import { useIsPhoneLandscape } from '../components/useIsPhoneLandscape';
 import type { StackScreenProps } from '../navigation/types';
 import { IdleContent } from '../recording/components/IdleContent';
 import { LeaveRecordingDialog } from '../recording/components/LeaveRecordingDialog';
@@ -15,10 +17,12 @@ import { chooseSpeechLanguage } from '../recording/recordingThunks';
 import { useRecordingRoute } from '../recording/useRecordingRoute';
 import { useRecordingSetup } from '../recording/useRecordingSetup';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { spacing } from '../theme';
 
 export function RecordScreen(props: StackScreenProps<'Record'>): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isPhoneLandscape = useIsPhoneLandscape();
   const [chosenTag, setChosenTag] = useState<string | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const setup = useRecordingSetup(chosenTag);
@@ -35,6 +39,14 @@ export function RecordScreen(props: StackScreenProps<'Record'>): ReactNode {
     dispatch(chooseSpeechLanguage(tag));
   }
 
+  const controls = languageTag &&
+    (isRecording || setup.status === 'installed') && (
+      <RecordingControls
+        isNarrow={isPhoneLandscape}
+        onStart={() => requestStart(languageTag)}
+      />
+    );
+
   return (
     <Screen
       header={
@@ -47,21 +59,21 @@ export function RecordScreen(props: StackScreenProps<'Record'>): ReactNode {
           }
         />
       }
-      footer={
-        languageTag &&
-        (isRecording || setup.status === 'installed') && (
-          <RecordingControls onStart={() => requestStart(languageTag)} />
-        )
-      }
+      footer={!isPhoneLandscape && controls}
     >
-      {isRecording ? (
-        <>
-          <LiveTranscript />
-          <RecordingNotices onChooseLanguage={openSheet} />
-        </>
-      ) : (
-        <IdleContent setup={setup} onChooseLanguage={openSheet} />
-      )}
+      <View style={[styles.row, isPhoneLandscape && styles.landscape]}>
+        <View style={styles.content}>
+          {isRecording ? (
+            <>
+              <LiveTranscript />
+              <RecordingNotices onChooseLanguage={openSheet} />
+            </>
+          ) : (
+            <IdleContent setup={setup} onChooseLanguage={openSheet} />
+          )}
+        </View>
+        {isPhoneLandscape && controls}
+      </View>
       {isSheetOpen && (
         <SpeechLanguageSheet
           selectedTag={languageTag}
@@ -73,3 +85,9 @@ export function RecordScreen(props: StackScreenProps<'Record'>): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  landscape: { paddingBottom: spacing.sm },
+  content: { flex: 1 },
+});

@@ -16,7 +16,7 @@ export const recording = {
   },
   freeStatus: {
     idle: 'Free recordings stop at {{limit}}',
-    listening: 'Listening on this phone · stops at {{limit}}',
+    listening: 'Listening · stops at {{limit}}',
   },
   ready: {
     title: 'Ready when you are',

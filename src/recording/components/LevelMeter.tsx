@@ -66,6 +66,7 @@ export function LevelMeter(): ReactNode {
 
 const useStyles = createStyleHook(palette => ({
   meter: {
+    maxWidth: '100%',
     height: METER_HEIGHT,
     flexDirection: 'row',
     flexShrink: 1,
@@ -76,6 +77,8 @@ const useStyles = createStyleHook(palette => ({
   },
   bar: {
     width: BAR_WIDTH,
+    // The meter shrinks in a short window.
+    maxHeight: '100%',
     borderRadius: radius.full,
     backgroundColor: palette.primary,
   },

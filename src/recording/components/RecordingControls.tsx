@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { radius, size, spacing } from '../../theme';
@@ -46,17 +46,20 @@ function PauseButton(): ReactNode {
   );
 }
 
-export function RecordingControls({
-  onStart,
-}: {
+interface RecordingControlsProps {
+  /** Fits beside the transcript instead of below it. */
+  isNarrow: boolean;
   onStart: () => void;
-}): ReactNode {
+}
+
+export function RecordingControls({
+  isNarrow,
+  onStart,
+}: RecordingControlsProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { width, height } = useWindowDimensions();
   const status = useAppSelector(selectRecordingStatus);
   const isIdle = status === 'idle';
-  const isLandscape = width > height;
   const hasWords = useAppSelector(selectHasWords);
   const startPressedAtRef = useRef(-Infinity);
 
@@ -74,11 +77,11 @@ export function RecordingControls({
   }
 
   return (
-    <View style={[styles.container, isLandscape && styles.landscape]}>
+    <View style={[styles.container, isNarrow && styles.narrow]}>
       {!isIdle && status !== 'paused' && <LevelMeter />}
       <RecordingTimer />
       <View style={styles.buttons}>
-        <View style={styles.sideSlot}>{!isIdle && <PauseButton />}</View>
+        {!isIdle && <PauseButton />}
         <ControlButton
           label={t(isIdle ? 'recording.start' : 'recording.stop')}
           diameter={size.recordButton}
@@ -94,19 +97,20 @@ export function RecordingControls({
             isFilled={!isIdle}
           />
         </ControlButton>
-        {!isLandscape && <View style={styles.sideSlot} />}
+        {!isIdle && !isNarrow && <View style={styles.spacer} />}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    alignItems: 'center',
-    rowGap: spacing.xs,
-    columnGap: spacing.lg,
+  container: { alignItems: 'center', gap: spacing.xs },
+  narrow: {
+    width: 2 * (size.recordButton + spacing.lg),
+    marginEnd: spacing.gutter,
+    justifyContent: 'flex-end',
   },
-  landscape: { flexDirection: 'row', justifyContent: 'flex-end' },
   buttons: { flexDirection: 'row', gap: spacing.lg, marginTop: spacing.xs },
-  sideSlot: { width: size.recordButton },
+  /** Balances Pause, which keeps Stop where Start was. */
+  spacer: { width: size.recordButton },
 });

@@ -21,7 +21,7 @@ import {
 
 function useElapsedSec(): number {
   const clock = useAppSelector(selectRecordingClock);
-  const [nowMs, setNowMs] = useState(0);
+  const [nowMs, setNowMs] = useState(() => performance.now());
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     // An interval would drift and skip a second now and then.
@@ -58,7 +58,8 @@ export function RecordingTimer(): ReactNode {
         role="timer"
         accessibilityLabel={t('recording.timer', { duration })}
         variant="timer"
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        // The digits are already larger than body text at 200%.
+        maxFontSizeMultiplier={1}
       >
         {duration}
       </Text>
@@ -83,8 +84,13 @@ export function RecordingTimer(): ReactNode {
 }
 
 const useStyles = createStyleHook(palette => ({
-  container: { flexShrink: 1, alignItems: 'center' },
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  container: { maxWidth: '100%', alignItems: 'center' },
+  status: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   statusText: { flexShrink: 1 },
   indicator: {
     width: spacing.sm,

@@ -48,11 +48,7 @@ export function NoRecognizerCard({
       title={t('recording.noRecognizer.title')}
       message={t(`recording.noRecognizer.${device.platform}`)}
     >
-      <Button
-        label={t('common.tryAgain')}
-
-        onPress={onRetry}
-      />
+      <Button label={t('common.tryAgain')} onPress={onRetry} />
     </EmptyState>
   );
 }
