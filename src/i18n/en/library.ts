@@ -25,8 +25,7 @@ export const library = {
   },
   emptyFolder: {
     title: 'This folder is empty',
-    message:
-      'Choose it when you save a note, or swipe a note to the left to move it here.',
+    message: 'Save a note here, or swipe one left to move it here.',
     showAll: 'Show all notes',
   },
   emptyUnfiled: {
