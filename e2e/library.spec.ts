@@ -1,12 +1,19 @@
+import type { Page } from '@playwright/test';
 import {
   getNoteRow,
   openLibrary,
   searchNotes,
   swipeRowLeft,
 } from './librarySteps';
-import { expect, pressButton, test } from './preview';
+import { expect, pressButton, pressTab, test } from './preview';
 
 const TITLE = 'Cellular respiration';
+
+async function scrollPastFirstRow(page: Page) {
+  await getNoteRow(page, TITLE).hover();
+  await page.mouse.wheel(0, 600);
+  await expect(getNoteRow(page, TITLE)).not.toBeInViewport();
+}
 
 test.beforeEach(({ page }) => openLibrary(page));
 
@@ -58,10 +65,14 @@ test('a long press reveals the swipe actions', async ({ page }) => {
 });
 
 test('a new search starts at the top of the list', async ({ page }) => {
-  await getNoteRow(page, TITLE).hover();
-  await page.mouse.wheel(0, 600);
-  await expect(getNoteRow(page, TITLE)).not.toBeInViewport();
+  await scrollPastFirstRow(page);
   await searchNotes(page, 'e');
+  await expect(getNoteRow(page, TITLE)).toBeInViewport({ ratio: 1 });
+});
+
+test('pressing the Library tab again scrolls to the top', async ({ page }) => {
+  await scrollPastFirstRow(page);
+  await pressTab(page, 'Library');
   await expect(getNoteRow(page, TITLE)).toBeInViewport({ ratio: 1 });
 });
 

@@ -22,6 +22,7 @@ test('library', async ({ page }) => {
   await page.getByRole('radio', { name: 'Newest' }).click();
   await swipeRowLeft(getNoteRow(page, TITLE));
   await pressButton(page, 'Delete');
+  await page.getByText('Note deleted').waitFor();
   await captureScreen(page, 'library-undo');
 });
 
