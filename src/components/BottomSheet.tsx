@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyleHook, motion, radius, size, spacing } from '../theme';
+import { createStyleHook, motion, radius, spacing } from '../theme';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
