@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { radius, size, spacing } from '../../theme';
+import { isDoubleTap } from '../../utils/doubleTap';
 import {
   recordingPaused,
   recordingResumed,
@@ -18,8 +19,6 @@ import {
 import { ControlButton } from './ControlButton';
 import { LevelMeter } from './LevelMeter';
 import { RecordingTimer } from './RecordingTimer';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 function PauseButton(): ReactNode {
   const { t } = useTranslation();
@@ -70,8 +69,7 @@ export function RecordingControls({
 
   // Stop replaces Start, so it receives the second tap of a double tap.
   function handleStop(): void {
-    const elapsedMs = performance.now() - startPressedAtRef.current;
-    if (hasWords || elapsedMs >= DOUBLE_TAP_INTERVAL_MS) {
+    if (hasWords || !isDoubleTap(startPressedAtRef.current)) {
       dispatch(recordingStopped('user'));
     }
   }
