@@ -36,6 +36,12 @@ describe.each(['ios', 'android'] as const)('%s', platform => {
     );
   });
 
+  test('does not ask the library to save audio', async () => {
+    await startRun();
+    const [options] = nativeRecognizer.start.mock.lastCall as [object];
+    expect(options).not.toHaveProperty('recordingOptions');
+  });
+
   test('refuses a language that is not on the device', async () => {
     const { events } = await startRun('th-TH');
     expect(nativeRecognizer.start).not.toHaveBeenCalled();
