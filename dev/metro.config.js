@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const serveStatic = require('serve-static');
+const releaseConfig = require('../metro.config');
 
 // The browser fakes load WebAssembly, workers and language data from these packages.
 const SERVED_PACKAGE_URL =
@@ -12,6 +13,8 @@ const servePackageFile = serveStatic(
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [path.resolve(__dirname, '..')];
+config.transformer.getTransformOptions =
+  releaseConfig.transformer.getTransformOptions;
 // Each file that a browser test writes would otherwise trigger a refresh.
 config.resolver.blockList.push(/[\\/](screenshots|test-results)[\\/]/);
 
