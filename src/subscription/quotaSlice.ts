@@ -1,8 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
-export const FREE_RECORDING_LIMIT = 3;
-export const FREE_SCAN_LIMIT = 3;
+const FREE_RECORDING_LIMIT = 3;
+const FREE_SCAN_LIMIT = 3;
 export const MAX_FREE_RECORDING_SEC = 60;
 
 const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
