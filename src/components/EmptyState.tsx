@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { createStyleHook, radius, spacing, type Tone } from '../theme';
 import type { IconSource } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
-import { useIsPhoneLandscape } from './useIsPhoneLandscape';
+
+/** Below this height, the icon would push the buttons out of view. */
+const MIN_HEIGHT_WITH_ICON = 360;
 
 interface EmptyStateProps {
   icon: IconSource;
@@ -26,20 +28,23 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
-  const isLandscape = useIsPhoneLandscape();
+  const [hasIcon, setHasIcon] = useState(true);
   return (
     <ScrollView
       contentContainerStyle={styles.container}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
+      onLayout={event =>
+        setHasIcon(event.nativeEvent.layout.height >= MIN_HEIGHT_WITH_ICON)
+      }
     >
       <View style={[styles.content, isCard && styles.card]}>
-        {!isLandscape && <IconTile icon={icon} tone={tone} variant="leaf" />}
+        {hasIcon && <IconTile icon={icon} tone={tone} variant="leaf" />}
         <Text
           role="heading"
           variant="largeTitle"
           align="center"
-          style={!isLandscape && styles.title}
+          style={hasIcon && styles.title}
         >
           {title}
         </Text>

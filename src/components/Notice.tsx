@@ -1,6 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, size, spacing, tones, usePalette, type Tone } from '../theme';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {
+  BAR_MAX_FONT_SCALE,
+  radius,
+  size,
+  spacing,
+  tones,
+  usePalette,
+  type Tone,
+} from '../theme';
 import { Button } from './Button';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
@@ -24,18 +38,21 @@ export function Notice({
 }: NoticeProps): ReactNode {
   const palette = usePalette();
   const { background, foreground } = tones[tone];
+  const isTextLarge = useWindowDimensions().fontScale > BAR_MAX_FONT_SCALE;
   useAnnouncement(message);
   return (
     <View
       style={[styles.notice, { backgroundColor: palette[background] }, style]}
     >
       <Icon source={icon} color={foreground} size={20} />
-      <Text variant="secondary" color={foreground} style={styles.message}>
-        {message}
-      </Text>
-      {button && (
-        <Button tone="text" textColor={foreground} isCompact {...button} />
-      )}
+      <View style={isTextLarge ? styles.column : styles.row}>
+        <Text variant="secondary" color={foreground} style={styles.message}>
+          {message}
+        </Text>
+        {button && (
+          <Button tone="text" textColor={foreground} isCompact {...button} />
+        )}
+      </View>
     </View>
   );
 }
@@ -49,5 +66,7 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.xs,
     borderRadius: radius.card,
   },
-  message: { flex: 1, padding: spacing.md },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1, alignItems: 'flex-start' },
+  message: { flexGrow: 1, flexShrink: 1, padding: spacing.md },
 });
