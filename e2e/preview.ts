@@ -21,12 +21,19 @@ export const test = baseTest.extend({
 
 export { expect };
 
+function getSafeAreaInsets(page: Page) {
+  const { width, height } = page.viewportSize()!;
+  if (width > height) {
+    return { top: 24 };
+  }
+  return width === 320 ? { top: 20 } : { top: 44, bottom: 20 };
+}
+
 /** `url` is a deep link path with preview options, for example `/library?entitlement=active`. */
 export async function openPreview(page: Page, url = '/') {
-  const isSmallPhone = page.viewportSize()?.width === 320;
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', {
-    insets: isSmallPhone ? { top: 20 } : { top: 44, bottom: 20 },
+    insets: getSafeAreaInsets(page),
   });
   await page.goto(url, { timeout: 150_000 });
   await page.getByTestId('app-frame').waitFor();

@@ -60,14 +60,14 @@ test('editor on a full disk', async ({ page }) => {
 
 test('home and editor in landscape', async ({ page }) => {
   const { width, height } = page.viewportSize()!;
-  await openPreview(
-    page,
-    '/?draft=sample&entitlement=active&library=sample&orientation=landscape',
-  );
   await page.setViewportSize({
     width: height - BANNER_HEIGHT,
     height: width + BANNER_HEIGHT,
   });
+  await openPreview(
+    page,
+    '/?draft=sample&entitlement=active&library=sample&orientation=landscape',
+  );
   await captureScreen(page, 'home-landscape');
   await pressButton(page, /^Unsaved recording/);
   await captureScreen(page, 'editor-landscape');
