@@ -3,19 +3,19 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Type from 'lucide-react-native/icons/type';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Notice } from '../../components/Notice';
+import { OptionCard } from '../../components/OptionCard';
 import { useAbortController } from '../../components/useAbortController';
 import { useExclusiveTask } from '../../components/useExclusiveTask';
 import type { NoteContent } from '../../library/types';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
-import { spacing } from '../../theme';
+import { spacing, usePalette } from '../../theme';
 import type { ExportFormat } from '../exportFiles';
 import { exportNote, type ExportFailure } from '../exportNote';
 import { getPaperSize } from '../paperSize';
-import { ExportOption } from './ExportOption';
 
 const OPTIONS = [
   { format: 'pdf', icon: FileText, tone: 'primary' },
@@ -30,6 +30,7 @@ interface ExportSheetProps {
 export function ExportSheet({ content, onClose }: ExportSheetProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const palette = usePalette();
   const { device } = useServices();
   const runExclusiveTask = useExclusiveTask();
   const { createSignal } = useAbortController();
@@ -62,15 +63,24 @@ export function ExportSheet({ content, onClose }: ExportSheetProps): ReactNode {
           />
         )}
         {OPTIONS.map(({ format, icon, tone }) => (
-          <ExportOption
+          <OptionCard
             key={format}
             icon={icon}
             tone={tone}
             title={t(`sharing.formats.${format}.title`)}
-            description={t(`sharing.formats.${format}.description`, {
-              paperSize,
-            })}
-            isBusy={pendingFormat === format}
+            description={
+              pendingFormat === format
+                ? t('sharing.preparingFile')
+                : t(`sharing.formats.${format}.description`, {
+                    paperSize,
+                  })
+            }
+            aria-busy={pendingFormat === format}
+            trailing={
+              pendingFormat === format && (
+                <ActivityIndicator aria-hidden color={palette.primary} />
+              )
+            }
             disabled={pendingFormat !== null && pendingFormat !== format}
             onPress={() => runExclusiveTask(() => exportFile(format))}
           />
