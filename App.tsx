@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
@@ -13,23 +12,23 @@ import { i18n } from './src/i18n';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import type { Services } from './src/services/types';
 import { StoreProvider } from './src/store/StoreProvider';
-import { useIsDarkMode } from './src/theme';
+import { ThemeProvider } from './src/theme/ThemeProvider';
 
 export function App({ services }: { services: Services }): ReactNode {
-  const isDarkMode = useIsDarkMode();
   // The store is outside the error boundary, so a render error loses no text.
   return (
     <GestureHandlerRootView>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
       <I18nextProvider i18n={i18n}>
         <StoreProvider services={services}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
-              <ErrorBoundary>
-                <DatabaseGate>
-                  <AppNavigator />
-                </DatabaseGate>
-              </ErrorBoundary>
+              <ThemeProvider>
+                <ErrorBoundary>
+                  <DatabaseGate>
+                    <AppNavigator />
+                  </DatabaseGate>
+                </ErrorBoundary>
+              </ThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
         </StoreProvider>

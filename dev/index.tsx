@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { use, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { App } from '../App';
+import { ThemeProvider } from '../src/theme/ThemeProvider';
 import { createFakeBilling } from './billing.fake';
 
 // The dev server bundles a dynamic import only when it runs, so a phone never
@@ -10,9 +11,11 @@ import { createFakeBilling } from './billing.fake';
 async function loadBrowserApp(): Promise<ReactElement> {
   const { createBrowserServices, PreviewFrame } = await import('./browser');
   return (
-    <PreviewFrame>
-      <App services={createBrowserServices()} />
-    </PreviewFrame>
+    <ThemeProvider>
+      <PreviewFrame>
+        <App services={createBrowserServices()} />
+      </PreviewFrame>
+    </ThemeProvider>
   );
 }
 

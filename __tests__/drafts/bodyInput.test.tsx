@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { Dimensions, useColorScheme, type ScaledSize } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { App } from '../../App';
 import { getBodyInput, renderEditor, typeBody } from '../../test/editorSteps';
 import { advanceTime } from '../../test/renderApp';
+import type { TestServices } from '../../test/testServices';
 
 const INITIAL_WINDOW = Dimensions.get('window');
 
@@ -11,11 +13,13 @@ const changeWindow = (changes: Partial<ScaledSize>) =>
     Dimensions.set({ window: { ...INITIAL_WINDOW, ...changes } }),
   );
 
+let services: TestServices;
+
 beforeEach(async () => {
   jest.mocked(useColorScheme).mockReturnValue('light');
   jest.mocked(useKeyboardState).mockReturnValue(true);
   await changeWindow({});
-  await renderEditor({ body: 'Initial' });
+  services = await renderEditor({ body: 'Initial' });
   await typeBody('Typed');
 });
 
@@ -26,7 +30,7 @@ test('typing sends no text back to the native input', async () => {
 
 test('a change of color scheme resets the native input to the typed text', async () => {
   jest.mocked(useColorScheme).mockReturnValue('dark');
-  await advanceTime(1000);
+  await screen.rerenderAsync(<App services={services} />);
   expect(getBodyInput()).toHaveProp('defaultValue', 'Typed');
 });
 

@@ -1,8 +1,11 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { darkPalette, lightPalette, type Palette } from './palette';
 
+export const IsDarkModeContext = createContext(false);
+
 export function useIsDarkMode(): boolean {
-  return useColorScheme() === 'dark';
+  return use(IsDarkModeContext);
 }
 
 export function usePalette(): Palette {
