@@ -8,7 +8,7 @@ import type { Draft } from '../draft';
 import { createDefaultTitle } from '../draftTitle';
 import { countExcessTitleCharacters } from '../saveDraft';
 
-const MAX_VISIBLE_LINE_COUNT = 3;
+const MAX_VISIBLE_LINE_COUNT = 4;
 
 interface TitleInputProps {
   draft: Draft;
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   input: {
     minHeight: size.touchTarget,
     maxHeight:
-      typography.largeTitle.lineHeight * MAX_VISIBLE_LINE_COUNT + spacing.lg,
+      typography.largeTitle.lineHeight * MAX_VISIBLE_LINE_COUNT + spacing.sm,
     paddingVertical: spacing.sm,
   },
   error: { marginBottom: spacing.sm },
