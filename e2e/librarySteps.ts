@@ -22,6 +22,8 @@ export async function searchNotes(page: Page, searchText: string) {
 /** Drags a finger across `row` from right to left. */
 export async function swipeRowLeft(row: Locator) {
   const page = row.page();
+  // Waits until no closing sheet covers the row.
+  await row.hover({ trial: true });
   const box = (await row.boundingBox())!;
   const x = box.x + box.width - 20;
   const y = box.y + box.height / 2;
