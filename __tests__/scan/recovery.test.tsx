@@ -148,3 +148,18 @@ test('a scan whose draft was not stored is offered again', async () => {
 
   expect(getBodyInput()).toHaveDisplayValue('Handout');
 });
+
+test('a scan whose text is in a draft is not offered again, even if its own last write failed', async () => {
+  const services = await renderScan();
+  await capturePages(services, ['Handout']);
+  const { setString } = services.draftStorage;
+  services.draftStorage.setString = (key, value) => {
+    if (key.startsWith('scan/')) {
+      throw new Error(`Injected write failure for key ${key}`);
+    }
+    setString(key, value);
+  };
+  await pressButton('Extract text');
+  await relaunchApp(services);
+  expect(queryUnfinishedScan()).toBeNull();
+});

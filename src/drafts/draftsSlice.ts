@@ -126,3 +126,12 @@ export const {
 } = draftsSlice.actions;
 export const { selectDraftEntry, selectNoteDraftEntry, selectUnsavedDrafts } =
   draftsSlice.selectors;
+
+export function findDraftWithCapture(
+  drafts: DraftsState,
+  captureId: string,
+): Draft | undefined {
+  return Object.values(drafts).find(({ draft }) =>
+    draft.captureIds.includes(captureId),
+  )?.draft;
+}

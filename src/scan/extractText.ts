@@ -1,5 +1,5 @@
 import { commitCapture } from '../drafts/commitCapture';
-import { selectDraftEntry } from '../drafts/draftsSlice';
+import { findDraftWithCapture, selectDraftEntry } from '../drafts/draftsSlice';
 import type { Services } from '../services/types';
 import { trackEvent } from '../settings/trackEvent';
 import { snackbarDismissed } from '../store/snackbarSlice';
@@ -18,10 +18,8 @@ import {
   type ScanPage,
 } from './scan';
 import {
-  draftAssigned,
   extractionStarted,
   extractionSuspended,
-  isScanFinished,
   pageProcessed,
   selectScan,
   selectScanEntry,
@@ -47,7 +45,7 @@ export function finishScan(scanId: string): AppThunk {
   return (dispatch, getState, { device }) => {
     const state = getState();
     const scan = selectScan(state, scanId);
-    if (!scan || isScanFinished(scan, state.drafts)) {
+    if (!scan || findDraftWithCapture(state.drafts, scanId)) {
       return;
     }
     // A saved note takes its draft's id. A new draft with that id would overwrite the note.
@@ -55,7 +53,6 @@ export function finishScan(scanId: string): AppThunk {
       scan.draftId !== null && selectDraftEntry(state, scan.draftId)
         ? scan.draftId
         : device.createUuid();
-    dispatch(draftAssigned({ scanId, draftId }));
     dispatch(commitCapture(createCaptureFromScan(scan, draftId)));
     dispatch(trackEvent('scan_finished', { pageCount: scan.pages.length }));
     device.playHaptic('success');

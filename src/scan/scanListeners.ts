@@ -1,5 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { draftRemoved } from '../drafts/draftsSlice';
+import { draftRemoved, findDraftWithCapture } from '../drafts/draftsSlice';
 import { appLaunched } from '../store/lifecycleSlice';
 import type { StartListening } from '../store/types';
 import { recoverCapture } from './capturePages';
@@ -14,9 +14,7 @@ import { getScanKey, loadScans } from './scanRecords';
 import {
   captureEnded,
   captureStarted,
-  draftAssigned,
   extractionStarted,
-  isScanFinished,
   pageInserted,
   pageMoved,
   pageProcessed,
@@ -37,7 +35,6 @@ const isScanChange = isAnyOf(
   pageRemoved,
   extractionStarted,
   pageProcessed,
-  draftAssigned,
 );
 
 export function addScanListeners(startListening: StartListening): void {
@@ -88,7 +85,7 @@ export function addScanListeners(startListening: StartListening): void {
     effect({ payload: { draftId } }, { dispatch, getOriginalState }) {
       const state = getOriginalState();
       for (const scan of selectScans(state)) {
-        if (scan.draftId === draftId && isScanFinished(scan, state.drafts)) {
+        if (findDraftWithCapture(state.drafts, scan.id)?.id === draftId) {
           dispatch(scanRemoved({ scanId: scan.id }));
         }
       }

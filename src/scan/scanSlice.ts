@@ -3,7 +3,7 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { DraftsState } from '../drafts/draftsSlice';
+import { findDraftWithCapture } from '../drafts/draftsSlice';
 import type { RootState } from '../store/types';
 import {
   findPageIndex,
@@ -136,11 +136,6 @@ export const scanSlice = createSlice({
     extractionCancelled: createEntryReducer(entry => {
       entry.extraction = null;
     }),
-    draftAssigned: createEntryReducer<{ draftId: string }>(
-      ({ scan }, { draftId }) => {
-        scan.draftId = draftId;
-      },
-    ),
   },
   selectors: {
     selectScanEntry: (state, scanId: string): ScanEntry | undefined =>
@@ -167,23 +162,19 @@ export const {
   pageProcessed,
   extractionSuspended,
   extractionCancelled,
-  draftAssigned,
 } = scanSlice.actions;
 export const { selectScanEntry, selectScan, selectScans } = scanSlice.selectors;
 
-/** A scan is finished when its draft contains its text. */
-export function isScanFinished(scan: Scan, drafts: DraftsState): boolean {
-  const entry = scan.draftId === null ? undefined : drafts[scan.draftId];
-  return entry?.draft.captureIds.includes(scan.id) ?? false;
-}
-
-/** Newest first. */
+/** Scans whose text is in no draft yet, newest first. */
 export const selectUnfinishedScans: (state: RootState) => UnfinishedScan[] =
   createSelector(
     [selectScans, (state: RootState) => state.drafts],
     (scans, drafts) =>
       scans
-        .filter(scan => scan.pages.length > 0 && !isScanFinished(scan, drafts))
+        .filter(
+          scan =>
+            scan.pages.length > 0 && !findDraftWithCapture(drafts, scan.id),
+        )
         .map(({ id, draftId, pages, createdAt }) => ({
           id,
           draftId,

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { findDraftWithCapture } from '../drafts/draftsSlice';
 import type { StackScreenProps } from '../navigation/types';
 import {
   useLeaveConfirmation,
@@ -11,7 +12,6 @@ import { discardScanIfEmpty } from './editScan';
 import { createScan } from './scan';
 import {
   createScanEntry,
-  isScanFinished,
   selectScanEntry,
   selectUnfinishedScans,
   type ScanEntry,
@@ -47,23 +47,23 @@ export function useRouteScan({
     useAppSelector(state => selectScanEntry(state, initialEntry.scan.id)) ??
     initialEntry;
   const { scan } = entry;
-  const isFinished = useAppSelector(state =>
-    isScanFinished(scan, state.drafts),
+  const resultDraftId = useAppSelector(
+    state => findDraftWithCapture(state.drafts, scan.id)?.id,
   );
   const leaveRequest = useLeaveConfirmation(
-    scan.pages.length > 0 && !isFinished,
+    scan.pages.length > 0 && !resultDraftId,
   );
 
   useEffect(() => {
-    if (!isFinished || !isFocused || scan.draftId === null) {
+    if (!resultDraftId || !isFocused) {
       return;
     }
-    if (scan.draftId === draftId) {
+    if (resultDraftId === draftId) {
       navigation.goBack();
     } else {
-      navigation.replace('Editor', { draftId: scan.draftId });
+      navigation.replace('Editor', { draftId: resultDraftId });
     }
-  }, [draftId, isFinished, isFocused, navigation, scan.draftId]);
+  }, [draftId, isFocused, navigation, resultDraftId]);
 
   useEffect(
     () => () => dispatch(discardScanIfEmpty(scan.id)),
