@@ -10,7 +10,8 @@ export interface Fault {
 export interface FaultInjector {
   services: Services;
   nextFault: Fault | null;
-  lastFailureAtMs: number;
+  /** Newest first. */
+  failureTimesMs: number[];
   killedAtMs: number | null;
 }
 
@@ -26,7 +27,7 @@ export function createFaultInjector(services: Services): FaultInjector {
       throw new Error('Storage call after an injected kill');
     }
     if (fault?.callIndex === 0) {
-      injector.lastFailureAtMs = Date.now();
+      injector.failureTimesMs.unshift(Date.now());
       throw new Error('Injected storage failure');
     }
   }
@@ -67,7 +68,7 @@ export function createFaultInjector(services: Services): FaultInjector {
 
   const injector: FaultInjector = {
     nextFault: null,
-    lastFailureAtMs: 0,
+    failureTimesMs: [],
     killedAtMs: null,
     services: {
       ...services,

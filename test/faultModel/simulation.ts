@@ -65,16 +65,18 @@ export async function startSimulation(): Promise<Simulation> {
   };
 }
 
-/** A kill may lose the words of the last second; a failed write extends that by its retry. */
+/** A kill may lose the words of the last second; each failed write in that time extends it by one retry. */
 export async function relaunchProcess(
   simulation: Simulation,
   fault: Fault | null = null,
 ) {
   const { entryTimeByWord, injector, services } = simulation;
-  const killedAtMs = injector.killedAtMs ?? Date.now();
-  const isRetryPending = killedAtMs - injector.lastFailureAtMs <= MAX_LOSS_MS;
-  const cutoffMs =
-    (isRetryPending ? injector.lastFailureAtMs : killedAtMs) - MAX_LOSS_MS;
+  let cutoffMs = (injector.killedAtMs ?? Date.now()) - MAX_LOSS_MS;
+  for (const failedAtMs of injector.failureTimesMs) {
+    if (failedAtMs >= cutoffMs) {
+      cutoffMs = failedAtMs - MAX_LOSS_MS;
+    }
+  }
   for (const [word, enteredAtMs] of entryTimeByWord) {
     if (enteredAtMs >= cutoffMs) {
       entryTimeByWord.delete(word);
