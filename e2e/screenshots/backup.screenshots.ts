@@ -13,6 +13,7 @@ test('backup and restore', async ({ page }) => {
   await captureScreen(page, 'backup');
   const backupPath = await downloadBackup(page);
   await captureScreen(page, 'backup-created');
+  await page.getByText('Backup created').waitFor({ state: 'hidden' });
 
   await selectBackupFile(page, backupPath);
   await page.getByText('Nothing to restore').waitFor();

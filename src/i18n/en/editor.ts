@@ -25,7 +25,7 @@ export const editor = {
     button: 'Add',
     title: 'Add to this note',
     record: 'Record more',
-    recordDescription: 'Speech goes at the end of the note',
+    recordDescription: 'Continue the lecture',
     scan: 'Scan pages',
     scanDescription: 'A whiteboard, slide or handout',
     added: 'Text added at the end of your note',
