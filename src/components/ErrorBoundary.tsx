@@ -23,14 +23,14 @@ export class ErrorBoundary extends Component<
 
   render(): ReactNode {
     return this.state.hasError ? (
-      <ErrorFallback onRetry={() => this.setState({ hasError: false })} />
+      <RecoveryScreen onRetry={() => this.setState({ hasError: false })} />
     ) : (
       this.props.children
     );
   }
 }
 
-function ErrorFallback({ onRetry }: { onRetry: () => void }): ReactNode {
+function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (

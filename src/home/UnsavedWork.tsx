@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { countDraftWords, type Draft } from '../drafts/draft';
 import { selectUnsavedDrafts } from '../drafts/draftsSlice';
 import { getDraftTitle } from '../drafts/draftTitle';
-import { formatDay, formatTime } from '../i18n/format';
+import { formatDay, formatClockTime } from '../i18n/format';
 import { selectUnfinishedScans } from '../scan/scanSlice';
 import { useAppSelector } from '../store/hooks';
 import { UnsavedWorkRow } from './UnsavedWorkRow';
 
 function formatDayAndTime(isoDate: string): string {
-  return `${formatDay(isoDate)} ${formatTime(isoDate)}`;
+  return `${formatDay(isoDate)} ${formatClockTime(isoDate)}`;
 }
 
 function DraftRow({ draft }: { draft: Draft }): ReactNode {

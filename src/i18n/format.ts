@@ -13,7 +13,7 @@ export function createDateFormatter(
   };
 }
 
-export const formatTime = createDateFormatter({
+export const formatClockTime = createDateFormatter({
   hour: 'numeric',
   minute: '2-digit',
 });

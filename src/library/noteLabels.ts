@@ -2,7 +2,7 @@ import { i18n } from '../i18n';
 import {
   countDaysSince,
   createDateFormatter,
-  formatTime,
+  formatClockTime,
   isInCurrentYear,
 } from '../i18n/format';
 import { DELETED_NOTE_RETENTION_DAYS, type Note } from './types';
@@ -55,7 +55,7 @@ export function formatNoteTimestamp(isoDate: string): string {
     isInCurrentYear(isoDate)
       ? formatFullDate(isoDate)
       : formatFullDateWithYear(isoDate),
-    formatTime(isoDate),
+    formatClockTime(isoDate),
   ]);
 }
 

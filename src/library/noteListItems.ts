@@ -3,7 +3,7 @@ import {
   countDaysSince,
   createDateFormatter,
   formatDay,
-  formatTime,
+  formatClockTime,
   isInCurrentYear,
 } from '../i18n/format';
 import type { NoteQuery, NoteSummary } from './types';
@@ -32,7 +32,7 @@ function getDateLabels(isoDate: string): {
   const ageInDays = countDaysSince(isoDate);
   const day = formatDay(isoDate);
   if (ageInDays === 0 || ageInDays === 1) {
-    return { heading: day, dateLabel: formatTime(isoDate) };
+    return { heading: day, dateLabel: formatClockTime(isoDate) };
   }
   if (ageInDays > 1 && ageInDays <= WEEK_DAY_COUNT) {
     return { heading: i18n.t('library.previousWeek'), dateLabel: day };
