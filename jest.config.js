@@ -20,6 +20,8 @@ module.exports = {
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   // With an empty cache, the first render also transforms React Native.
   testTimeout: 120_000,
+  // A worker with a large heap needs more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 5000,
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
